@@ -1,0 +1,66 @@
+const sourceAlias = { "^@/(.*)$": "<rootDir>/src/$1" };
+
+function createIgnorePattern(transformedPackages) {
+  return `/node_modules/(?!(${transformedPackages.join("|")}))`;
+}
+
+function createNodeProject(displayName, testMatch) {
+  return {
+    displayName,
+    testMatch,
+    testEnvironment: "node",
+    moduleNameMapper: sourceAlias,
+    transform: { "\\.[jt]s$": "@swc/jest" },
+    // These packages are published only as ES modules.
+    transformIgnorePatterns: [
+      "/node_modules/(?!(p-limit|p-retry|p-timeout|is-network-error|yocto-queue)/)",
+    ],
+  };
+}
+
+function createScreenProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/src/**/*.test.tsx"],
+    resolver: "react-native-worklets/jest/resolver.js",
+    setupFilesAfterEnv: ["<rootDir>/dev/testing/setUpScreenTests.ts"],
+    moduleNameMapper: {
+      ...sourceAlias,
+      "^lucide-react-native/icons/(.*)$":
+        "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+      // expo-router's testing library installs this mock, which crashes the bottom sheet.
+      "^react-native-reanimated/mock$": "<rootDir>/dev/testing/actualReanimated.js",
+    },
+    transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: [
+      createIgnorePattern([
+        "react-native",
+        "@react-native",
+        "expo",
+        "@expo",
+        "standard-navigation",
+        "nativewind",
+        "@gorhom",
+        "@shopify/flash-list",
+        "firebase/",
+        "@firebase",
+        "uuid",
+      ]),
+      "/node_modules/react-native-reanimated/plugin/",
+      "/node_modules/@react-native/babel-preset/",
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject("unit", ["<rootDir>/{src,scripts}/**/*.test.ts"]),
+    createNodeProject("functions", ["<rootDir>/{functions/src,dev}/**/*.test.ts"]),
+    createNodeProject("rules", ["<rootDir>/firestore.rules.test.ts"]),
+    createScreenProject("ios"),
+    createScreenProject("android"),
+  ],
+};

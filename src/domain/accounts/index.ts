@@ -1,0 +1,3 @@
+export * from "./contact";
+export * from "./profile";
+export * from "./roles";

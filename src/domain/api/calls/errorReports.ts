@@ -1,0 +1,3 @@
+import type { CallDefinitions } from "../callDefinition";
+
+export const errorReportCalls = {} satisfies CallDefinitions;

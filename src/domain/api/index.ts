@@ -1,0 +1,3 @@
+export type { CallDefinition, CallDefinitions } from "./callDefinition";
+export * from "./contract";
+export * from "./errors";

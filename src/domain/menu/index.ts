@@ -1,0 +1,4 @@
+export * from "./menuIndex";
+export * from "./schemas";
+export * from "./selection";
+export * from "./selectionAllergens";

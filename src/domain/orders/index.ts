@@ -1,0 +1,4 @@
+export * from "./lineOptions";
+export * from "./schemas";
+export * from "./status";
+export * from "./timing";

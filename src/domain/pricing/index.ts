@@ -1,0 +1,4 @@
+export * from "./priceBasket";
+export * from "./priceLine";
+export * from "./quoteChanges";
+export * from "./quoteSummary";

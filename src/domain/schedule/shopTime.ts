@@ -1,0 +1,96 @@
+import dayjs from "dayjs";
+import timezonePlugin from "dayjs/plugin/timezone";
+import utcPlugin from "dayjs/plugin/utc";
+import type { Weekday } from "../settings";
+
+dayjs.extend(utcPlugin);
+dayjs.extend(timezonePlugin);
+
+/** A `Date`, or an ISO string from the API. */
+type Instant = Date | string;
+
+export const MINUTE_MS = 60_000;
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+// A time-zone lookup costs up to a millisecond, and offsets change only on a quarter hour.
+const utcOffsetCache = new Map<string, number>();
+
+function getUtcOffsetMs(epochMs: number, timezone: string): number {
+  const quarterHourStartMs = epochMs - (epochMs % QUARTER_HOUR_MS);
+  const cacheKey = `${timezone} ${quarterHourStartMs}`;
+  const offsetMs =
+    utcOffsetCache.get(cacheKey) ?? dayjs(quarterHourStartMs).tz(timezone).utcOffset() * MINUTE_MS;
+  utcOffsetCache.set(cacheKey, offsetMs);
+  return offsetMs;
+}
+
+/** Formats in UTC mode, so that a clock change in the device's own time zone has no effect. */
+function formatInTimezone(instant: Instant, timezone: string, template: string): string {
+  const epochMs = new Date(instant).getTime();
+  return dayjs.utc(epochMs + getUtcOffsetMs(epochMs, timezone)).format(template);
+}
+
+/** Returns the wall time in `timezone`: "19:37". */
+export function formatShopTime(instant: Instant, timezone: string): string {
+  return formatInTimezone(instant, timezone, "HH:mm");
+}
+
+/** Returns the calendar date in `timezone`: "2027-01-09". */
+export function getShopDate(instant: Instant, timezone: string): string {
+  return formatInTimezone(instant, timezone, "YYYY-MM-DD");
+}
+
+/**
+ * Returns the instant of `wallTime` (HH:mm) on `calendarDate` in `timezone`. A time that a clock
+ * change skips moves forward by the gap; one that occurs twice is its first occurrence.
+ */
+export function resolveWallTime(calendarDate: string, wallTime: string, timezone: string): Date {
+  // `dayjs.tz(text)` resolves a repeated time by the offset in force today, so it is not used.
+  const wallTimeMs = Date.parse(`${calendarDate}T${wallTime}:00Z`);
+  const earlierOffsetMs = getUtcOffsetMs(wallTimeMs - DAY_MS, timezone);
+  const laterOffsetMs = getUtcOffsetMs(wallTimeMs + DAY_MS, timezone);
+  const validOffsetMs = [earlierOffsetMs, laterOffsetMs].find(
+    (offsetMs) => getUtcOffsetMs(wallTimeMs - offsetMs, timezone) === offsetMs,
+  );
+  return new Date(wallTimeMs - (validOffsetMs ?? earlierOffsetMs));
+}
+
+export function addMinutes(instant: Instant, minuteCount: number): Date {
+  return new Date(new Date(instant).getTime() + minuteCount * MINUTE_MS);
+}
+
+/** Returns the whole minutes from `from` to `to`, rounded down. */
+export function countMinutesBetween(from: Instant, to: Instant): number {
+  return Math.floor((new Date(to).getTime() - new Date(from).getTime()) / MINUTE_MS);
+}
+
+export function addDays(calendarDate: string, dayCount: number): string {
+  return dayjs.utc(calendarDate).add(dayCount, "day").format("YYYY-MM-DD");
+}
+
+/** `template` is a dayjs format string. */
+export function formatCalendarDate(calendarDate: string, template = "ddd D MMM"): string {
+  return dayjs.utc(calendarDate).format(template);
+}
+
+export function getWeekday(calendarDate: string): Weekday {
+  return formatCalendarDate(calendarDate, "ddd").toLowerCase() as Weekday;
+}
+
+/** Returns "Today", "Tomorrow", "Yesterday" or a date such as "Sat 9 Jan". */
+export function formatRelativeDay(instant: Instant, now: Date, timezone: string): string {
+  const calendarDate = getShopDate(instant, timezone);
+  const today = getShopDate(now, timezone);
+  if (calendarDate === today) return "Today";
+  if (calendarDate === addDays(today, 1)) return "Tomorrow";
+  if (calendarDate === addDays(today, -1)) return "Yesterday";
+  return formatCalendarDate(calendarDate);
+}
+
+/** Returns "19:30" for an instant today, otherwise "Tomorrow 19:30" or "Sat 9 Jan 19:30". */
+export function formatRelativeTime(instant: Instant, now: Date, timezone: string): string {
+  const time = formatShopTime(instant, timezone);
+  const isToday = getShopDate(instant, timezone) === getShopDate(now, timezone);
+  return isToday ? time : `${formatRelativeDay(instant, now, timezone)} ${time}`;
+}
