@@ -1,0 +1,3 @@
+export type AccountDependencies = {
+  generateSignInCode(email: string): string;
+};

@@ -1,0 +1,38 @@
+import { FUNCTIONS_REGION } from "@/domain/api";
+import { onCall, onRequest, type HttpsFunction, type HttpsOptions } from "firebase-functions/https";
+import { onSchedule, type ScheduleFunction } from "firebase-functions/scheduler";
+import { handleApiRequest } from "./api/handleApiRequest";
+import type { Dependencies } from "./dependencies";
+import { reconcileOrders } from "./orders/reconcileOrders";
+import { servePhoto } from "./photos/servePhoto";
+
+/** Bounds the cost of a traffic spike. Each instance serves 80 concurrent requests. */
+const MAX_INSTANCE_COUNT = 5;
+
+export type CloudFunctions = {
+  api: HttpsFunction;
+  photos: HttpsFunction;
+  reconcileOrders: ScheduleFunction;
+};
+
+/** Takes a getter because secrets are readable only at run time, not while the CLI loads the module. */
+export function createFunctions(
+  getDependencies: () => Dependencies,
+  secrets: HttpsOptions["secrets"] = [],
+): CloudFunctions {
+  const options = {
+    region: FUNCTIONS_REGION,
+    maxInstances: MAX_INSTANCE_COUNT,
+    memory: "512MiB" as const,
+    secrets,
+  };
+  return {
+    api: onCall(options, (request) => handleApiRequest(getDependencies(), request)),
+    photos: onRequest(options, (request, response) =>
+      servePhoto(getDependencies(), request, response),
+    ),
+    reconcileOrders: onSchedule({ ...options, maxInstances: 1, schedule: "every 1 minutes" }, () =>
+      reconcileOrders(getDependencies()),
+    ),
+  };
+}

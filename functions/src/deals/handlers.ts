@@ -1,0 +1,10 @@
+import type { CallOutput, ParsedCallInput } from "@/domain/api";
+import type { PublicContext } from "../api/handlerTypes";
+import { readCustomerDeals } from "./dealStore";
+
+export function getDeals(
+  context: PublicContext,
+  { dealCode }: ParsedCallInput<"getDeals">,
+): Promise<CallOutput<"getDeals">> {
+  return readCustomerDeals(context, dealCode);
+}

@@ -1,0 +1,1 @@
+export { getMenu, getStaffMenu } from "./getMenu";

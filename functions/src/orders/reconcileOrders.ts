@@ -1,0 +1,3 @@
+import type { Dependencies } from "../dependencies";
+
+export async function reconcileOrders(dependencies: Dependencies): Promise<void> {}

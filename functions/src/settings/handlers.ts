@@ -1,0 +1,12 @@
+import type { CallOutput } from "@/domain/api";
+import type { PublicContext } from "../api/handlerTypes";
+import { readSettings } from "./settingsStore";
+
+export async function getSettings(context: PublicContext): Promise<CallOutput<"getSettings">> {
+  return {
+    settings: await readSettings(context.firestore),
+    paymentMethods: context.paymentGateway ? ["card", "wallet", "cash"] : ["cash"],
+    areaBounds: context.postcodeArea?.bounds ?? null,
+    serverTime: context.clock.getNow().toISOString(),
+  };
+}
