@@ -1,0 +1,1 @@
+export { CardListSkeleton as default } from "@/ui";

@@ -1,0 +1,3 @@
+export { StaffLayout as default } from "@/features/shell";
+
+export const unstable_settings = { anchor: "(tabs)" };

@@ -1,0 +1,30 @@
+import { apiContract, type CallName } from "@/domain/api";
+import { invalidateCalls, useServices } from "@/providers";
+import { useSessionStore } from "@/stores";
+import { useQueryClient, type Query } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+function isAccountQuery({ queryKey }: Query): boolean {
+  const definition = apiContract[queryKey[0] as CallName];
+  return definition?.role !== "public";
+}
+
+/** Copies the session into its store, and drops an account's cached data when it signs out. */
+export function useSessionSync(): void {
+  const { authentication } = useServices();
+  const queryClient = useQueryClient();
+
+  useEffect(
+    () =>
+      authentication.subscribeToSession((session) => {
+        const previousState = useSessionStore.getState();
+        if (session === null) queryClient.removeQueries({ predicate: isAccountQuery });
+        useSessionStore.setState({ session, isRestored: true });
+
+        const hasAccountChanged =
+          previousState.isRestored && previousState.session?.userId !== session?.userId;
+        if (hasAccountChanged) void invalidateCalls(queryClient, ["getDeals"]);
+      }),
+    [authentication, queryClient],
+  );
+}

@@ -1,0 +1,3 @@
+export { RoleGuard } from "./components/RoleGuard";
+export { useProfileMutation, useProfileQuery } from "./hooks/useProfile";
+export { useSessionSync } from "./hooks/useSessionSync";

@@ -1,0 +1,50 @@
+import { createMenuIndex, type Category, type MenuIndex } from "@/domain/menu";
+import { useServices } from "@/providers";
+import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { fetchCategories } from "../fetchCategories";
+import { readCachedCategories, updateCachedCategories } from "../menuCache";
+
+const MENU_QUERY_KEY = ["getMenu"];
+const STALE_TIME_MS = 10_000;
+const POLL_INTERVAL_MS = 60_000;
+
+export type Menu = { categories: Category[]; menuIndex: MenuIndex };
+
+function createMenu(categories: Category[]): Menu {
+  return {
+    categories: categories.filter(({ active, items }) => active && items.length > 0),
+    menuIndex: createMenuIndex(categories),
+  };
+}
+
+/** Loads the cached menu into the query cache. Returns true when that is done. Mount it once. */
+export function useMenuRestoration(): boolean {
+  const queryClient = useQueryClient();
+  const [isRestored, setIsRestored] = useState(false);
+  useEffect(() => {
+    void readCachedCategories().then((categories) => {
+      if (categories.length > 0)
+        queryClient.setQueryData(MENU_QUERY_KEY, categories, { updatedAt: 0 });
+      setIsRestored(true);
+    });
+  }, [queryClient]);
+  return isRestored;
+}
+
+export function useMenuQuery(): UseQueryResult<Menu> {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: MENU_QUERY_KEY,
+    async queryFn({ client }) {
+      const heldCategories = client.getQueryData<Category[]>(MENU_QUERY_KEY) ?? [];
+      const categories = await fetchCategories(api, "getMenu", heldCategories);
+      void updateCachedCategories(heldCategories, categories);
+      return categories;
+    },
+    select: createMenu,
+    staleTime: STALE_TIME_MS,
+    refetchInterval: POLL_INTERVAL_MS,
+    gcTime: Infinity,
+  });
+}

@@ -1,0 +1,3 @@
+export { MenuItemPhoto } from "./components/MenuItemPhoto";
+export { fetchCategories } from "./fetchCategories";
+export { useMenuQuery, useMenuRestoration, type Menu } from "./hooks/useMenu";

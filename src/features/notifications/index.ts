@@ -1,0 +1,4 @@
+export function useNotificationHandling(): void {}
+export function useNotificationPrompt(): () => void {
+  return () => undefined;
+}

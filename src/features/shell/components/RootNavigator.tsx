@@ -1,0 +1,18 @@
+import { usePendingOrderRecovery } from "@/features/checkout";
+import { useNotificationHandling } from "@/features/notifications";
+import { useColors } from "@/ui";
+import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import type { ReactNode } from "react";
+
+export function RootNavigator(): ReactNode {
+  useNotificationHandling();
+  usePendingOrderRecovery();
+  const { background } = useColors();
+
+  // No screen is a native modal: on iOS it would cover the sheets and toasts.
+  return (
+    <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </ThemeProvider>
+  );
+}

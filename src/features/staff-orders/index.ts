@@ -1,0 +1,3 @@
+export function OrderMonitor(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+export type AlertPlayer = object;
+
+export function createAlertPlayer(): AlertPlayer {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type AppleSignIn = object;
+
+export function createAppleSignIn(): AppleSignIn {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type DateTimePickers = object;
+
+export function createDateTimePickers(): DateTimePickers {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type FilePicker = object;
+
+export function createFilePicker(): FilePicker {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type FileSharing = object;
+
+export function createFileSharing(): FileSharing {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type Geolocation = object;
+
+export function createGeolocation(): Geolocation {
+  return {};
+}

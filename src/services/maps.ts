@@ -1,0 +1,5 @@
+export type Maps = object;
+
+export function createMaps(): Maps {
+  return {};
+}

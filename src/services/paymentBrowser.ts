@@ -1,0 +1,5 @@
+export type PaymentBrowser = object;
+
+export function createPaymentBrowser(): PaymentBrowser {
+  return {};
+}

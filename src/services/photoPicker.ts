@@ -1,0 +1,5 @@
+export type PhotoPicker = object;
+
+export function createPhotoPicker(): PhotoPicker {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type Printer = object;
+
+export function createPrinter(): Printer {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type PushNotifications = object;
+
+export function createPushNotifications(): PushNotifications {
+  return {};
+}

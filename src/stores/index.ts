@@ -1,0 +1,3 @@
+export * from "./useBasketStore";
+export * from "./useSessionStore";
+export { createValidatedStorage } from "./validatedStorage";

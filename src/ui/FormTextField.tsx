@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
+import { TextField, type TextFieldProps } from "./TextField";
+
+export type FormFieldProps<Values extends FieldValues, Output> = TextFieldProps & {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+};
+
+/** A `TextField` bound to a string value of a react-hook-form form. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormFieldProps<Values, Output>): ReactNode {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      ref={ref}
+      value={value ?? ""}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      errorMessage={fieldState.error?.message}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import debounce from "lodash.debounce";
+import { useEffect, useState } from "react";
+
+const SEARCH_DEBOUNCE_MS = 60;
+
+type SearchText = {
+  /** What the field shows. */
+  inputText: string;
+  /** What to filter by. It follows `inputText` once typing pauses. */
+  searchText: string;
+  setText(text: string): void;
+};
+
+export function useSearchText(): SearchText {
+  const [inputText, setInputText] = useState("");
+  const [searchText, setSearchText] = useState("");
+  const [debouncedSetSearchText] = useState(() => debounce(setSearchText, SEARCH_DEBOUNCE_MS));
+  useEffect(() => debouncedSetSearchText.cancel, [debouncedSetSearchText]);
+
+  function setText(text: string): void {
+    setInputText(text);
+    debouncedSetSearchText(text);
+  }
+
+  return { inputText, searchText, setText };
+}
