@@ -1,0 +1,5 @@
+import { createDateTimePickers, type DateTimePickers } from "@/services/dateTimePickers";
+
+export function createDevDateTimePickers(): DateTimePickers {
+  return createDateTimePickers();
+}

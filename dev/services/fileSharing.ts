@@ -1,0 +1,5 @@
+import { createFileSharing, type FileSharing } from "@/services/fileSharing";
+
+export function createDevFileSharing(): FileSharing {
+  return createFileSharing();
+}

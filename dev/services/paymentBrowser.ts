@@ -1,0 +1,5 @@
+import { createPaymentBrowser, type PaymentBrowser } from "@/services/paymentBrowser";
+
+export function createDevPaymentBrowser(): PaymentBrowser {
+  return createPaymentBrowser();
+}

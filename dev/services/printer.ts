@@ -1,0 +1,5 @@
+import { createPrinter, type Printer } from "@/services/printer";
+
+export function createDevPrinter(): Printer {
+  return createPrinter();
+}

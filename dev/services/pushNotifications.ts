@@ -1,0 +1,5 @@
+import { createPushNotifications, type PushNotifications } from "@/services/pushNotifications";
+
+export function createDevPushNotifications(): PushNotifications {
+  return createPushNotifications();
+}

@@ -1,0 +1,5 @@
+import type { AlertPlayer } from "@/services/alertPlayer";
+
+export function createFakeAlertPlayer(): AlertPlayer {
+  return {};
+}

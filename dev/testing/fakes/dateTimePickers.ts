@@ -1,0 +1,5 @@
+import type { DateTimePickers } from "@/services/dateTimePickers";
+
+export function createFakeDateTimePickers(): DateTimePickers {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FilePicker } from "@/services/filePicker";
+
+export function createFakeFilePicker(): FilePicker {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Geolocation } from "@/services/geolocation";
+
+export function createFakeGeolocation(): Geolocation {
+  return {};
+}

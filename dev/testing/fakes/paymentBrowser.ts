@@ -1,0 +1,5 @@
+import type { PaymentBrowser } from "@/services/paymentBrowser";
+
+export function createFakePaymentBrowser(): PaymentBrowser {
+  return {};
+}
