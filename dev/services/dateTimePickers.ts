@@ -1,5 +1,0 @@
-import { createDateTimePickers, type DateTimePickers } from "@/services/dateTimePickers";
-
-export function createDevDateTimePickers(): DateTimePickers {
-  return createDateTimePickers();
-}

@@ -1,5 +1,0 @@
-import type { DateTimePickers } from "@/services/dateTimePickers";
-
-export function createFakeDateTimePickers(): DateTimePickers {
-  return {};
-}

@@ -1,5 +1,0 @@
-export type DateTimePickers = object;
-
-export function createDateTimePickers(): DateTimePickers {
-  return {};
-}
