@@ -1,2 +1,4 @@
+export * from "./postcodes";
+export * from "./savedAddresses";
 export * from "./schemas";
 export * from "./zone";

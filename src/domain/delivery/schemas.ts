@@ -1,7 +1,7 @@
-import { toNormalised } from "postcode";
 import { z } from "zod";
 import { createTextSchema, descriptionSchema, idSchema } from "../fields";
 import { LIMITS } from "../limits";
+import { normalisePostcode } from "./postcodes";
 
 export const coordinatesSchema = z.object({
   lat: z.number().min(-90).max(90),
@@ -11,7 +11,7 @@ export type Coordinates = z.infer<typeof coordinatesSchema>;
 
 /** Accepts any letter case and spacing, and outputs the standard form: "LW1 2AB". */
 export const postcodeSchema = z.string().transform((text, context) => {
-  const postcode = toNormalised(text.replace(/\s/g, ""));
+  const postcode = normalisePostcode(text);
   if (postcode) return postcode;
 
   context.addIssue({ code: "custom", message: "Enter a full postcode, such as AB1 2CD." });
@@ -25,6 +25,7 @@ export const addressInputSchema = z.object({
   postcode: postcodeSchema,
   notes: descriptionSchema,
 });
+export type AddressInput = z.infer<typeof addressInputSchema>;
 
 export const addressSnapshotSchema = addressInputSchema.extend({
   postcode: z.string(),
@@ -38,3 +39,12 @@ export type Address = z.infer<typeof addressSchema>;
 /** The circle that the bundled postcodes and map tiles cover. */
 export const areaBoundsSchema = z.object({ centre: coordinatesSchema, radiusM: z.int() });
 export type AreaBounds = z.infer<typeof areaBoundsSchema>;
+
+export const geocodeResultSchema = z.discriminatedUnion("status", [
+  z.object({ status: z.literal("in_zone"), coordinates: coordinatesSchema }),
+  /** `coordinates` is null when the postcode's district is not bundled. */
+  z.object({ status: z.literal("outside_zone"), coordinates: coordinatesSchema.nullable() }),
+  /** The district is bundled and has no such postcode. */
+  z.object({ status: z.literal("not_found"), coordinates: z.null() }),
+]);
+export type GeocodeResult = z.infer<typeof geocodeResultSchema>;

@@ -4,8 +4,10 @@ import type { AreaBounds, Coordinates } from "./schemas";
 const EARTH_MEAN_RADIUS_M = 6_371_008.8;
 
 export const OUT_OF_ZONE_MESSAGE = "We don't deliver here yet — try Collection.";
+export const POSTCODE_NOT_FOUND_MESSAGE =
+  "We can't find that postcode. Check the postcode, or call us if it's a new one.";
 
-function convertToRadians(degrees: number): number {
+export function convertToRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 
@@ -17,6 +19,12 @@ export function calculateDistanceM(from: Coordinates, to: Coordinates): number {
     Math.cos(convertToRadians(to.lat)) *
     Math.sin(convertToRadians(to.lng - from.lng) / 2) ** 2;
   return 2 * EARTH_MEAN_RADIUS_M * Math.asin(Math.sqrt(latitudeTerm + longitudeTerm));
+}
+
+/** Returns "350 m" or "1.2 km". */
+export function formatDistance(distanceM: number): string {
+  const roundedM = Math.round(distanceM / 10) * 10;
+  return roundedM < 1000 ? `${roundedM} m` : `${Number((distanceM / 1000).toFixed(1))} km`;
 }
 
 export function getShopCoordinates({ shopLat, shopLng }: ShopSettings): Coordinates | null {
