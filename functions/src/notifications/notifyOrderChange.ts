@@ -1,0 +1,92 @@
+import { profileSchema, type Profile } from "@/domain/accounts";
+import type { Order } from "@/domain/orders";
+import * as logger from "firebase-functions/logger";
+import pTimeout from "p-timeout";
+import { getProfileReference } from "../accounts/profileStore";
+import type { Dependencies } from "../dependencies";
+import { readDocument, readDocuments } from "../documents";
+import type { PushMessage } from "../push/pushSender";
+import { readSettings } from "../settings/settingsStore";
+import {
+  createCustomerText,
+  createStaffText,
+  isAcceptance,
+  type OrderChange,
+} from "./orderMessages";
+import { createReceiptMail } from "./receiptMail";
+
+const NOTIFICATION_TIMEOUT_MS = 3000;
+
+async function readCustomerProfile(
+  { firestore }: Dependencies,
+  { userId }: Order,
+): Promise<Profile | null> {
+  return userId === null
+    ? null
+    : readDocument(getProfileReference(firestore, userId), profileSchema);
+}
+
+async function pushIfEnabled(
+  { pushSender }: Dependencies,
+  profile: Profile | null,
+  message: PushMessage,
+): Promise<void> {
+  if (profile?.notificationsEnabled) await pushSender.send(profile.id, message);
+}
+
+async function pushToCustomer(dependencies: Dependencies, change: OrderChange): Promise<void> {
+  const text = createCustomerText(change);
+  if (!text) return;
+  const message: PushMessage = {
+    ...text,
+    target: { audience: "customer", orderId: change.order.id },
+  };
+  await pushIfEnabled(dependencies, await readCustomerProfile(dependencies, change.order), message);
+}
+
+/** Reads the roles for each message, so that a removed staff member gets no more. */
+async function pushToStaff(dependencies: Dependencies, change: OrderChange): Promise<void> {
+  const text = createStaffText(change);
+  if (!text) return;
+  const message: PushMessage = { ...text, target: { audience: "staff", orderId: change.order.id } };
+  const profiles = await readDocuments(
+    dependencies.firestore.collection("profiles").where("role", "in", ["staff", "manager"]),
+    profileSchema,
+  );
+  await Promise.all(profiles.map((profile) => pushIfEnabled(dependencies, profile, message)));
+}
+
+async function mailReceipt(dependencies: Dependencies, change: OrderChange): Promise<void> {
+  if (!isAcceptance(change)) return;
+  const profile = await readCustomerProfile(dependencies, change.order);
+  if (!profile?.email) return;
+  await dependencies.mailer.sendMail({ to: profile.email, ...createReceiptMail(change) });
+}
+
+/**
+ * Sends the push messages and the receipt for a committed change. It never rejects. Callers await
+ * it, because an instance loses its CPU after responding, so it stops waiting after a timeout.
+ */
+export async function notifyOrderChange(
+  dependencies: Dependencies,
+  previousOrder: Order | null,
+  order: Order,
+): Promise<void> {
+  if (order.placedAt === null) return;
+
+  function logFailure(error: unknown): void {
+    logger.error(`Notification failed: orderId=${order.id}, status=${order.status}`, error);
+  }
+
+  async function sendNotifications(): Promise<void> {
+    const settings = await readSettings(dependencies.firestore);
+    const change = { previousOrder, order, settings, now: dependencies.clock.getNow() };
+    await Promise.all([
+      pushToCustomer(dependencies, change).catch(logFailure),
+      pushToStaff(dependencies, change).catch(logFailure),
+      mailReceipt(dependencies, change).catch(logFailure),
+    ]);
+  }
+
+  await pTimeout(sendNotifications(), { milliseconds: NOTIFICATION_TIMEOUT_MS }).catch(logFailure);
+}

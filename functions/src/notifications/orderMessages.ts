@@ -1,0 +1,115 @@
+import { sumQuantities } from "@/domain/basket";
+import { formatPence } from "@/domain/money";
+import { getEta, isOrderTerminated, type Order, type TerminationCause } from "@/domain/orders";
+import {
+  describeOrderStatus,
+  describePaymentOutcome,
+  describeProgress,
+  describeRefund,
+  ETA_LABELS,
+  getCustomerStatus,
+} from "@/domain/receipts";
+import { formatCalendarDate, formatShopTime, getShopDate } from "@/domain/schedule";
+import type { ShopSettings } from "@/domain/settings";
+import { capitaliseFirstLetter, formatCount } from "@/domain/text";
+import type { PushMessage } from "../push/pushSender";
+
+export type OrderChange = {
+  /** Null when the change created the order. */
+  previousOrder: Order | null;
+  order: Order;
+  settings: ShopSettings;
+  now: Date;
+};
+
+/** Shows on a lock screen, so it holds no name, address, note or allergy. */
+export type PushText = Pick<PushMessage, "title" | "body">;
+
+/** Names the date instead of "tomorrow", because a message can be read on a later day. */
+function formatMessageTime(
+  instant: Date | string,
+  { settings: { timezone }, now }: OrderChange,
+): string {
+  const time = formatShopTime(instant, timezone);
+  const date = getShopDate(instant, timezone);
+  return date === getShopDate(now, timezone) ? time : `${time} on ${formatCalendarDate(date)}`;
+}
+
+/** Returns "Arriving around 19:37.", or null before acceptance. */
+export function describeEta(change: OrderChange): string | null {
+  const eta = getEta(change.order);
+  return eta && `${ETA_LABELS[change.order.fulfilment]} ${formatMessageTime(eta, change)}.`;
+}
+
+function hasCustomerStatusChanged({ previousOrder, order }: OrderChange): boolean {
+  return previousOrder !== null && getCustomerStatus(previousOrder) !== getCustomerStatus(order);
+}
+
+export function isAcceptance(change: OrderChange): boolean {
+  return hasCustomerStatusChanged(change) && getCustomerStatus(change.order) === "accepted";
+}
+
+function createStatusText(change: OrderChange): PushText {
+  const { order } = change;
+  const sentences = [
+    `${describeProgress(order)}.`,
+    isAcceptance(change) && describeEta(change),
+    order.rejectReason && `“${order.rejectReason}”`,
+    isOrderTerminated(order) && describePaymentOutcome(order),
+  ];
+  return {
+    title: `Order ${order.number}: ${describeOrderStatus(order).toLowerCase()}`,
+    body: sentences.filter(Boolean).join(" "),
+  };
+}
+
+/** Returns null when the change is no news to the customer. */
+export function createCustomerText(change: OrderChange): PushText | null {
+  const { previousOrder, order } = change;
+  if (previousOrder === null) return null;
+  if (hasCustomerStatusChanged(change)) return createStatusText(change);
+
+  // The message about a staff cancellation has already announced its refund.
+  const refundPence = order.refundedPence - previousOrder.refundedPence;
+  if (refundPence > 0 && order.terminationCause !== "staff_cancellation") {
+    return { title: `Order ${order.number}: refund`, body: describeRefund(order, refundPence) };
+  }
+
+  if (previousOrder.readyAt && order.readyAt && order.readyAt !== previousOrder.readyAt) {
+    const isLater = order.readyAt > previousOrder.readyAt;
+    const opening = isLater ? "Sorry, we're running late." : "Good news, we're running early.";
+    return { title: `Order ${order.number}: new time`, body: `${opening} ${describeEta(change)}` };
+  }
+  return null;
+}
+
+function createNewOrderText(change: OrderChange): PushText {
+  const { order } = change;
+  const dueTime = order.scheduledFor
+    ? `for ${formatMessageTime(order.scheduledFor, change)}`
+    : "ASAP";
+  const details = [
+    `${capitaliseFirstLetter(order.fulfilment)} ${dueTime}`,
+    formatCount(sumQuantities(order.lines), "item"),
+    formatPence(order.totalPence),
+  ];
+  return { title: `New order ${order.number}`, body: details.join(" · ") };
+}
+
+/** A rejection and a no-show are absent: they leave the kitchen nothing to stop. */
+const STAFF_CANCELLATION_BODIES: Partial<Record<TerminationCause, string>> = {
+  customer_cancellation: "The customer cancelled it.",
+  staff_cancellation: "The shop cancelled it. Stop cooking it.",
+  capture_failure: "The card payment failed. Don't cook it.",
+  acceptance_timeout: "Nobody answered it in time.",
+};
+
+/** Returns null unless the change is a new or cancelled order. */
+export function createStaffText(change: OrderChange): PushText | null {
+  const { previousOrder, order } = change;
+  if (!previousOrder?.placedAt) return createNewOrderText(change);
+  if (previousOrder.terminationCause || !order.terminationCause) return null;
+
+  const body = STAFF_CANCELLATION_BODIES[order.terminationCause];
+  return body ? { title: `Order ${order.number} cancelled`, body } : null;
+}

@@ -1,0 +1,45 @@
+import {
+  createReceipt,
+  RECEIPT_ALLERGEN_NOTICE,
+  type Receipt,
+  type ReceiptRow,
+} from "@/domain/receipts";
+import { describeEta, type OrderChange } from "./orderMessages";
+import { renderReceiptHtml, type ReceiptHeading } from "./receiptHtml";
+
+function formatRow({ label, value }: ReceiptRow): string {
+  return `${label}: ${value}`;
+}
+
+function renderReceiptText({ title, subtitle }: ReceiptHeading, receipt: Receipt): string {
+  const paragraphs = [
+    [title, subtitle],
+    receipt.orderDetails.map(formatRow),
+    ...receipt.lines.map((line) => [formatRow(line), ...line.details]),
+    [...receipt.priceRows.map(formatRow), `Total: ${receipt.total}`],
+    [
+      receipt.declaredAllergies && `Your allergies: ${receipt.declaredAllergies}`,
+      RECEIPT_ALLERGEN_NOTICE,
+    ],
+    ["Lantern Lane", receipt.shopContact],
+  ];
+  return paragraphs.map((lines) => lines.filter(Boolean).join("\n")).join("\n\n");
+}
+
+export function createReceiptMail(change: OrderChange): {
+  subject: string;
+  text: string;
+  html: string;
+} {
+  const { order, settings } = change;
+  const receipt = createReceipt(order, settings);
+  const heading = {
+    title: `Order ${order.number} is confirmed`,
+    subtitle: ["Thank you!", describeEta(change)].join(" "),
+  };
+  return {
+    subject: `Your Lantern Lane receipt for order ${order.number}`,
+    text: renderReceiptText(heading, receipt),
+    html: renderReceiptHtml(heading, receipt),
+  };
+}

@@ -1,0 +1,3 @@
+export * from "./paymentText";
+export * from "./receipt";
+export * from "./statusText";

@@ -1,0 +1,108 @@
+import { formatPhoneNumber } from "../accounts";
+import { formatAllergens, type AllergenSummary } from "../allergens";
+import { formatPence } from "../money";
+import { listOptionLabels, type Order, type OrderLine } from "../orders";
+import { calculateLineTotalPence } from "../pricing";
+import { formatCalendarDate, formatShopTime, getShopDate } from "../schedule";
+import type { ShopSettings } from "../settings";
+import { describePayment } from "./paymentText";
+
+export type ReceiptRow = { label: string; value: string };
+
+export type ReceiptLine = ReceiptRow & {
+  /** The choices, the note and the allergens, each on a line of its own. */
+  details: string[];
+};
+
+/** The text of a receipt. The app and the email lay out the same content. */
+export type Receipt = {
+  /** The shop's address and phone number. Empty until a manager enters them. */
+  shopContact: string;
+  orderDetails: ReceiptRow[];
+  lines: ReceiptLine[];
+  /** The subtotal, discount and delivery fee. */
+  priceRows: ReceiptRow[];
+  total: string;
+  /** Null when nothing was refunded. */
+  refund: string | null;
+  /** Null when the customer declared none. */
+  declaredAllergies: string | null;
+};
+
+export const RECEIPT_ALLERGEN_NOTICE =
+  "Our kitchen handles many allergens, so any dish may carry traces of others. Please call us if you're unsure.";
+
+function describeLineAllergens({ contains, isComplete }: AllergenSummary): string {
+  if (contains.length === 0) {
+    return isComplete ? "None of the 14 allergens listed" : "Ask us about allergens";
+  }
+  const allergenList = `Contains ${formatAllergens(contains)}`;
+  return isComplete ? allergenList : `${allergenList}. Ask us about other allergens`;
+}
+
+export function formatLineTitle({ quantity, nameSnapshot }: OrderLine): string {
+  return `${quantity} × ${nameSnapshot}`;
+}
+
+/** Returns the line's choices and its note, where it has them. */
+export function listLineDetails(line: OrderLine): string[] {
+  return [listOptionLabels(line).join(", "), line.note && `“${line.note}”`].filter(Boolean);
+}
+
+export function formatShopAddress({ addressLine, postcode }: ShopSettings): string {
+  return [addressLine, postcode].filter(Boolean).join(", ");
+}
+
+function formatDateTime(instant: string, timezone: string): string {
+  const date = formatCalendarDate(getShopDate(instant, timezone), "ddd D MMM YYYY");
+  return `${date}, ${formatShopTime(instant, timezone)}`;
+}
+
+function listOrderDetails(order: Order, settings: ShopSettings): ReceiptRow[] {
+  const { addressSnapshot: address, scheduledFor } = order;
+  const rows = [
+    { label: "Placed", value: formatDateTime(order.createdAt, settings.timezone) },
+    {
+      label: "Booked for",
+      value: scheduledFor ? formatDateTime(scheduledFor, settings.timezone) : "",
+    },
+    { label: "Name", value: order.contactName },
+    order.fulfilment === "delivery"
+      ? { label: "Delivery", value: address ? `${address.line1}, ${address.postcode}` : "" }
+      : { label: "Collection", value: formatShopAddress(settings) },
+    { label: "Payment", value: describePayment(order) },
+  ];
+  return rows.filter(({ value }) => value !== "");
+}
+
+function listPriceRows(order: Order): ReceiptRow[] {
+  const { dealTitle, discountPence, deliveryFeePence } = order;
+  const rows = [{ label: "Subtotal", value: formatPence(order.subtotalPence) }];
+  if (discountPence > 0) {
+    const label = dealTitle ? `Discount (${dealTitle})` : "Discount";
+    rows.push({ label, value: `−${formatPence(discountPence)}` });
+  }
+  if (order.fulfilment === "delivery") {
+    const value = deliveryFeePence === 0 ? "Free" : formatPence(deliveryFeePence);
+    rows.push({ label: "Delivery fee", value });
+  }
+  return rows;
+}
+
+export function createReceipt(order: Order, settings: ShopSettings): Receipt {
+  return {
+    shopContact: [formatShopAddress(settings), formatPhoneNumber(settings.phone)]
+      .filter(Boolean)
+      .join(" · "),
+    orderDetails: listOrderDetails(order, settings),
+    lines: order.lines.map((line) => ({
+      label: formatLineTitle(line),
+      value: formatPence(calculateLineTotalPence(line)),
+      details: [...listLineDetails(line), describeLineAllergens(line.allergens)],
+    })),
+    priceRows: listPriceRows(order),
+    total: formatPence(order.totalPence),
+    refund: order.refundedPence > 0 ? `−${formatPence(order.refundedPence)}` : null,
+    declaredAllergies: order.allergies.length > 0 ? formatAllergens(order.allergies) : null,
+  };
+}
