@@ -2,6 +2,9 @@ import type { CallOutput } from "@/domain/api";
 import type { PublicContext } from "../api/handlerTypes";
 import { readSettings } from "./settingsStore";
 
+export * from "./locationSettings";
+export * from "./scheduleSettings";
+
 export async function getSettings(context: PublicContext): Promise<CallOutput<"getSettings">> {
   return {
     settings: await readSettings(context.firestore),

@@ -17,3 +17,16 @@ export async function readSettings(
   );
   return settings ?? DEFAULT_SHOP_SETTINGS;
 }
+
+/** Changes only the fields that `getChanges` returns, so concurrent edits of other fields survive. */
+export function updateSettings(
+  firestore: Firestore,
+  getChanges: (settings: ShopSettings) => Partial<ShopSettings>,
+): Promise<ShopSettings> {
+  return firestore.runTransaction(async (transaction) => {
+    const settings = await readSettings(firestore, transaction);
+    const updatedSettings = { ...settings, ...getChanges(settings) };
+    transaction.set(getSettingsReference(firestore), updatedSettings);
+    return updatedSettings;
+  });
+}

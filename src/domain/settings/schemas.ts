@@ -12,7 +12,14 @@ const wallTimeSchema = z
 const openingIntervalSchema = z.object({ open: wallTimeSchema, close: wallTimeSchema });
 export type OpeningInterval = z.infer<typeof openingIntervalSchema>;
 
-export const weeklyHoursSchema = z.record(z.enum(WEEKDAYS), z.array(openingIntervalSchema));
+export const MAX_INTERVALS_PER_DAY = 4;
+
+export const weeklyHoursSchema = z.record(
+  z.enum(WEEKDAYS),
+  z
+    .array(openingIntervalSchema)
+    .max(MAX_INTERVALS_PER_DAY, `A day can have at most ${MAX_INTERVALS_PER_DAY} sets of hours.`),
+);
 export type WeeklyHours = z.infer<typeof weeklyHoursSchema>;
 
 export const shopSettingsSchema = z.object({
@@ -29,6 +36,8 @@ export const shopSettingsSchema = z.object({
   shopLat: z.number().nullable(),
   shopLng: z.number().nullable(),
   deliveryEnabled: z.boolean(),
+  /** Distinguishes a manager's choice of `deliveryEnabled: false` from the default. */
+  collectionOnlyConfirmed: z.boolean().default(false),
   deliveryRadiusM: z.int(),
   deliveryFeePence: penceSchema,
   /** Null means that delivery is never free. */
@@ -55,6 +64,7 @@ export const DEFAULT_SHOP_SETTINGS: ShopSettings = {
   shopLat: null,
   shopLng: null,
   deliveryEnabled: false,
+  collectionOnlyConfirmed: false,
   deliveryRadiusM: 3000,
   deliveryFeePence: 0,
   freeDeliveryOverPence: null,

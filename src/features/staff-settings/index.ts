@@ -1,0 +1,2 @@
+export { PauseSheet } from "./components/PauseSheet";
+export { SetupReminder } from "./components/SetupReminder";
