@@ -1,4 +1,4 @@
-export function useNotificationHandling(): void {}
-export function useNotificationPrompt(): () => void {
-  return () => undefined;
-}
+export { NotificationToggleRow } from "./components/NotificationToggleRow";
+export { useNotificationHandling } from "./hooks/useNotificationHandling";
+export { useNotificationPrompt } from "./hooks/usePushPermission";
+export { usePushUnregistration } from "./hooks/usePushRegistration";
