@@ -1,1 +1,4 @@
-export { getMenu, getStaffMenu } from "./getMenu";
+export * from "./categoryHandlers";
+export * from "./getMenu";
+export * from "./importMenu";
+export * from "./menuItemHandlers";

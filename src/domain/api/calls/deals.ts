@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { dealCodeSchema } from "../../basket";
-import { customerDealsSchema } from "../../deals";
-import type { CallDefinitions } from "../callDefinition";
+import { customerDealsSchema, dealSchema } from "../../deals";
+import { dealInputSchema } from "../../menu-editing";
+import { emptySchema, type CallDefinitions } from "../callDefinition";
 
 export const dealCalls = {
   /** Returns the running deals, and the deal for `dealCode` whether or not it is running. */
@@ -10,4 +11,13 @@ export const dealCalls = {
     input: z.object({ dealCode: dealCodeSchema.nullable() }),
     output: customerDealsSchema,
   },
+  /** Returns every deal, the one that ends last first. */
+  listDeals: { role: "manager", input: emptySchema, output: z.array(dealSchema) },
+  saveDeal: { role: "manager", input: dealInputSchema, output: emptySchema },
+  setDealActive: {
+    role: "manager",
+    input: dealSchema.pick({ id: true, active: true }),
+    output: emptySchema,
+  },
+  deleteDeal: { role: "manager", input: dealSchema.pick({ id: true }), output: emptySchema },
 } satisfies CallDefinitions;

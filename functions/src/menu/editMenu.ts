@@ -1,0 +1,33 @@
+import type { Category } from "@/domain/menu";
+import type { Firestore } from "firebase-admin/firestore";
+import pLimit from "p-limit";
+import { readCategories, readManifest, writeMenuChange, type ManifestEntry } from "./menuStore";
+
+// Every edit writes the manifest, so concurrent transactions would only abort each other and retry.
+const enqueueEdit = pLimit(1);
+
+/**
+ * Applies `applyEdit` in one transaction to the categories that `isEntryNeeded` selects. It writes
+ * the categories that `applyEdit` replaces or adds, and deletes those that it omits.
+ */
+export function editMenu(
+  firestore: Firestore,
+  applyEdit: (categories: Category[]) => Category[],
+  isEntryNeeded: (entry: ManifestEntry) => boolean = () => true,
+): Promise<void> {
+  return enqueueEdit(() =>
+    firestore.runTransaction(async (transaction) => {
+      const manifest = await readManifest(firestore, transaction);
+      const entries = manifest.filter(isEntryNeeded);
+      const storedCategories = await readCategories(firestore, entries, transaction);
+      const categories = applyEdit(storedCategories);
+
+      const savedCategories = categories.filter((category) => !storedCategories.includes(category));
+      const deletedCategoryIds = storedCategories
+        .map(({ id }) => id)
+        .filter((categoryId) => !categories.some(({ id }) => id === categoryId));
+      if (savedCategories.length === 0 && deletedCategoryIds.length === 0) return;
+      writeMenuChange(firestore, transaction, manifest, { savedCategories, deletedCategoryIds });
+    }),
+  );
+}

@@ -1,0 +1,61 @@
+import { ApiError, type CallOutput, type ParsedCallInput } from "@/domain/api";
+import type { Category } from "@/domain/menu";
+import {
+  applyAvailabilityChange,
+  findMenuItem,
+  listOptions,
+  removeMenuItems,
+  sortByIds,
+  updateCategory,
+  upsertMenuItem,
+} from "@/domain/menu-editing";
+import type { SignedInContext } from "../api/handlerTypes";
+import { editMenu } from "./editMenu";
+
+export async function setAvailability(
+  { firestore }: SignedInContext,
+  change: ParsedCallInput<"setAvailability">,
+): Promise<CallOutput<"setAvailability">> {
+  const { itemId, optionId } = change;
+
+  function applyEdit(categories: Category[]): Category[] {
+    const menuItem = findMenuItem(categories, itemId);
+    if (!menuItem) throw new ApiError("not_found", "That dish has been deleted.");
+    if (optionId !== null && !listOptions(menuItem).some(({ id }) => id === optionId)) {
+      throw new ApiError("not_found", "That option has been deleted.");
+    }
+    return applyAvailabilityChange(categories, change);
+  }
+
+  await editMenu(firestore, applyEdit, ({ itemIds }) => itemIds.includes(itemId));
+  return {};
+}
+
+export async function saveMenuItem(
+  { firestore }: SignedInContext,
+  input: ParsedCallInput<"saveMenuItem">,
+): Promise<CallOutput<"saveMenuItem">> {
+  await editMenu(firestore, (categories) => upsertMenuItem(categories, input));
+  return {};
+}
+
+export async function sortMenuItems(
+  { firestore }: SignedInContext,
+  { categoryId, itemIds }: ParsedCallInput<"sortMenuItems">,
+): Promise<CallOutput<"sortMenuItems">> {
+  await editMenu(
+    firestore,
+    (categories) =>
+      updateCategory(categories, categoryId, ({ items }) => ({ items: sortByIds(items, itemIds) })),
+    ({ id }) => id === categoryId,
+  );
+  return {};
+}
+
+export async function deleteMenuItem(
+  { firestore }: SignedInContext,
+  { id }: ParsedCallInput<"deleteMenuItem">,
+): Promise<CallOutput<"deleteMenuItem">> {
+  await editMenu(firestore, (categories) => removeMenuItems(categories, [id]));
+  return {};
+}

@@ -1,0 +1,29 @@
+import type { Refusal } from "../api/errors";
+import { LIMITS } from "../limits";
+import type { Category } from "../menu";
+import { listMenuItems } from "./menuStructure";
+
+/** A Firestore document holds 1 MiB. The margin covers the difference between its size and JSON's. */
+const MAX_CATEGORY_JSON_BYTES = 900_000;
+
+export const CATEGORY_LIMIT_MESSAGE = `A menu can have at most ${LIMITS.categoryCount} categories.`;
+export const MENU_ITEM_LIMIT_MESSAGE = `A menu can have at most ${LIMITS.menuItemCount} dishes.`;
+
+function isCategoryOversized(category: Category): boolean {
+  return new TextEncoder().encode(JSON.stringify(category)).length > MAX_CATEGORY_JSON_BYTES;
+}
+
+export function findMenuLimitRefusal(categories: Category[]): Refusal | null {
+  if (categories.length > LIMITS.categoryCount) {
+    return { errorCode: "limit_exceeded", message: CATEGORY_LIMIT_MESSAGE };
+  }
+  if (listMenuItems(categories).length > LIMITS.menuItemCount) {
+    return { errorCode: "limit_exceeded", message: MENU_ITEM_LIMIT_MESSAGE };
+  }
+  const oversizedCategory = categories.find(isCategoryOversized);
+  if (!oversizedCategory) return null;
+  return {
+    errorCode: "limit_exceeded",
+    message: `A category holds at most ${MAX_CATEGORY_JSON_BYTES / 1000} kB of dishes and options. Split ${oversizedCategory.name} into two categories.`,
+  };
+}

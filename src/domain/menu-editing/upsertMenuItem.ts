@@ -1,0 +1,119 @@
+import { ApiError, throwIfRefused } from "../api/errors";
+import type { Category, MenuItem, Option, OptionGroup } from "../menu";
+import { listOptions } from "./availability";
+import { updateCategory } from "./categoryEdits";
+import { listChangedFields } from "./menuItemChanges";
+import {
+  convertToMenuItemInput,
+  UNSAVED_REVISION,
+  type MenuItemInput,
+  type PlatterInput,
+} from "./menuItemInput";
+import { findMenuLimitRefusal } from "./menuLimits";
+import { findMenuItem, getNextSortOrder, hasNameConflict, updateMenuItems } from "./menuStructure";
+import { formatPlatterNames, listDependentPlatters } from "./platters";
+
+type GroupDraft = Omit<OptionGroup, "options"> & { options: Omit<Option, "available">[] };
+
+function createPlatterGroup(
+  categories: Category[],
+  platterId: string,
+  { groupId, slotCount, options }: PlatterInput,
+): GroupDraft {
+  const parentPlatters = listDependentPlatters(categories, [platterId]);
+  if (parentPlatters.length > 0) {
+    throw new ApiError(
+      "invalid_input",
+      `A platter can't contain a platter. Take this dish off ${formatPlatterNames(parentPlatters)} first.`,
+    );
+  }
+  const linkedOptions = options.map((option) => {
+    const linkedItem = findMenuItem(categories, option.linkedItemId);
+    if (!linkedItem) {
+      throw new ApiError(
+        "not_found",
+        "A dish on this platter has been deleted. Remove it to save.",
+      );
+    }
+    if (linkedItem.isPlatter || linkedItem.id === platterId) {
+      throw new ApiError("invalid_input", "A platter can't contain a platter.");
+    }
+    return { ...option, name: linkedItem.name, allergens: null };
+  });
+  return {
+    id: groupId,
+    name: "Dishes",
+    minSelect: slotCount,
+    maxSelect: slotCount,
+    options: linkedOptions,
+  };
+}
+
+/** Availability comes from `storedItem`, because staff may have toggled it during the edit. */
+function createMenuItem(
+  categories: Category[],
+  { platter, optionGroups, ...fields }: MenuItemInput,
+  storedItem: MenuItem | undefined,
+): MenuItem {
+  const storedOptions = storedItem ? listOptions(storedItem) : [];
+  const groups: GroupDraft[] = optionGroups.map((group) => ({
+    ...group,
+    options: group.options.map((option) => ({ ...option, linkedItemId: null })),
+  }));
+  if (platter) groups.unshift(createPlatterGroup(categories, fields.id, platter));
+
+  return {
+    ...fields,
+    revision: fields.revision + 1,
+    sortOrder: storedItem?.sortOrder ?? 0,
+    available: storedItem?.available ?? true,
+    isPlatter: platter !== null,
+    platterSlots: platter?.slotCount ?? null,
+    optionGroups: groups.map((group) => ({
+      ...group,
+      options: group.options.map((option) => ({
+        ...option,
+        available: storedOptions.find(({ id }) => id === option.id)?.available ?? true,
+      })),
+    })),
+  };
+}
+
+/** An item keeps its index within its category. A new or moved item goes last. */
+function insertMenuItem(categories: Category[], menuItem: MenuItem): Category[] {
+  const nextCategories = updateMenuItems(categories, (storedItem) => {
+    if (storedItem.id !== menuItem.id) return storedItem;
+    return storedItem.categoryId === menuItem.categoryId ? menuItem : null;
+  });
+  return updateCategory(nextCategories, menuItem.categoryId, ({ name, items }) => {
+    if (hasNameConflict(items, menuItem)) {
+      throw new ApiError("already_exists", `${name} already has a dish with this name.`);
+    }
+    if (items.includes(menuItem)) return { items };
+    return { items: [...items, { ...menuItem, sortOrder: getNextSortOrder(items) }] };
+  });
+}
+
+function hasSameContent(first: MenuItem, second: MenuItem): boolean {
+  return (
+    listChangedFields(convertToMenuItemInput(first), convertToMenuItemInput(second)).length === 0
+  );
+}
+
+/** Adds, edits or moves a menu item. `input.revision` is the revision that the edit started from. */
+export function upsertMenuItem(categories: Category[], input: MenuItemInput): Category[] {
+  const storedItem = findMenuItem(categories, input.id);
+  const menuItem = createMenuItem(categories, input, storedItem);
+  // A retry of a save that took effect has a stale revision, but is not a conflict.
+  if (storedItem && hasSameContent(storedItem, menuItem)) return categories;
+
+  if (input.revision !== (storedItem?.revision ?? UNSAVED_REVISION)) {
+    throw new ApiError(
+      "edit_conflict",
+      `This dish was ${storedItem ? "changed" : "deleted"} while you were editing it.`,
+    );
+  }
+  const nextCategories = insertMenuItem(categories, menuItem);
+  throwIfRefused(findMenuLimitRefusal(nextCategories));
+  return nextCategories;
+}

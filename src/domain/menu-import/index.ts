@@ -1,0 +1,3 @@
+export * from "./parseMenuCsv";
+export * from "./planMenuImport";
+export { importRowSchema, type InvalidRow, type ParsedMenuFile } from "./schemas";
