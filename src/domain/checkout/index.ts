@@ -1,1 +1,6 @@
+export * from "./checkoutError";
+export * from "./paymentReturnUrl";
+export * from "./priceOrder";
+export * from "./quoteBaseline";
 export * from "./refusals";
+export * from "./slotOptions";

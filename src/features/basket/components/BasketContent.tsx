@@ -1,0 +1,47 @@
+import { formatPence } from "@/domain/money";
+import { PriceAdjustmentRows, ShopStatusNotice } from "@/features/shop";
+import { AmountRow, ConnectivityBanner, Divider, ScreenBody } from "@/ui";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import Animated from "react-native-reanimated";
+import type { PricedBasket } from "../hooks/usePricedBasket";
+import { useQuoteReview } from "../hooks/useQuoteReview";
+import { BasketFooter } from "./BasketFooter";
+import { BasketLines, LAYOUT_TRANSITION } from "./BasketLines";
+import { DealSection } from "./DealSection";
+import { DeliveryProgress } from "./DeliveryProgress";
+import { FulfilmentControl } from "./FulfilmentControl";
+import { QuoteChangesCard } from "./QuoteChangesCard";
+
+type Props = { pricedBasket: PricedBasket; onRefresh(): Promise<void> };
+
+export function BasketContent({ pricedBasket, onRefresh }: Props): ReactNode {
+  const { basket, quote, context } = pricedBasket;
+  const review = useQuoteReview(basket, quote);
+  return (
+    <ScreenBody
+      onRefresh={onRefresh}
+      footer={<BasketFooter quote={quote} settings={context.settings} />}
+    >
+      <ConnectivityBanner message="Your basket is saved." />
+      <QuoteChangesCard review={review} />
+      <FulfilmentControl fulfilment={basket.fulfilment} />
+      <ShopStatusNotice />
+      <BasketLines lines={basket.lines} menuIndex={context.menuIndex} />
+      <Animated.View layout={LAYOUT_TRANSITION}>
+        <View className="-mt-1.5 gap-3.5">
+          {basket.fulfilment === "delivery" && (
+            <DeliveryProgress quote={quote} settings={context.settings} />
+          )}
+          <DealSection pricedBasket={pricedBasket} />
+          <View className="gap-2">
+            <AmountRow label="Subtotal" amount={formatPence(quote.subtotalPence)} />
+            <PriceAdjustmentRows totals={quote} fulfilment={basket.fulfilment} />
+            <Divider />
+            <AmountRow label="Total" amount={formatPence(quote.totalPence)} variant="heading" />
+          </View>
+        </View>
+      </Animated.View>
+    </ScreenBody>
+  );
+}

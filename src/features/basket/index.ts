@@ -1,0 +1,8 @@
+export { BasketScreen } from "./BasketScreen";
+export { ButtonHint } from "./components/ButtonHint";
+export { DealErrorNotice } from "./components/DealNotices";
+export { EmptyBasket } from "./components/EmptyBasket";
+export { FulfilmentControl } from "./components/FulfilmentControl";
+export { QuoteChangesCard } from "./components/QuoteChangesCard";
+export { PRICING_CALL_NAMES, usePricedBasket, type PricedBasket } from "./hooks/usePricedBasket";
+export { useQuoteBaselineRecording, useQuoteReview } from "./hooks/useQuoteReview";
