@@ -1,3 +1,5 @@
+export * from "./mapTiles";
+export * from "./mapViewport";
 export * from "./postcodes";
 export * from "./savedAddresses";
 export * from "./schemas";

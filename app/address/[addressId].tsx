@@ -1,0 +1,1 @@
+export { AddressEditorScreen as default } from "@/features/addresses";

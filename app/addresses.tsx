@@ -1,0 +1,1 @@
+export { SavedAddressesScreen as default } from "@/features/addresses";
