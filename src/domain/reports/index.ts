@@ -1,0 +1,4 @@
+export * from "./salesReport";
+export * from "./salesSummary";
+export * from "./salesTotals";
+export * from "./schemas";

@@ -1,0 +1,50 @@
+import { sumBy } from "../collections";
+import { isOrderTerminated, type Order } from "../orders";
+import type { SalesTotals } from "./schemas";
+
+/** Returns what one order contributes. The screen and the export both add up these values. */
+export function calculateOrderSales(order: Order): SalesTotals {
+  const { status, paymentStatus, paymentMethod, totalPence } = order;
+  const isNoShow = order.terminationCause === "no_show";
+  const isCancelled = isOrderTerminated(order) && !isNoShow;
+  const wasPaid = paymentStatus === "paid" || paymentStatus === "refunded";
+  // A cancellation owes a full refund even while the gateway has not yet confirmed it.
+  const isFullyRefunded = wasPaid && (isCancelled || paymentStatus === "refunded");
+  const refundedPence = isFullyRefunded ? totalPence : order.refundedPence;
+  const revenuePence = wasPaid ? totalPence - refundedPence : 0;
+  const isCashDue =
+    paymentStatus === "cash_due" && status !== "placed" && !isOrderTerminated(order);
+
+  return {
+    orderCount: wasPaid && !isFullyRefunded ? 1 : 0,
+    cardPence: paymentMethod === "cash" ? 0 : revenuePence,
+    cashPence: paymentMethod === "cash" ? revenuePence : 0,
+    refundedPence: wasPaid ? refundedPence : 0,
+    cashDuePence: isCashDue ? totalPence : 0,
+    noShowCount: isNoShow ? 1 : 0,
+    cancelledCount: isCancelled ? 1 : 0,
+  };
+}
+
+export function sumSalesTotals(totalsList: SalesTotals[]): SalesTotals {
+  const sumField = (field: keyof SalesTotals): number =>
+    sumBy(totalsList, (totals) => totals[field]);
+  return {
+    orderCount: sumField("orderCount"),
+    cardPence: sumField("cardPence"),
+    cashPence: sumField("cashPence"),
+    refundedPence: sumField("refundedPence"),
+    cashDuePence: sumField("cashDuePence"),
+    noShowCount: sumField("noShowCount"),
+    cancelledCount: sumField("cancelledCount"),
+  };
+}
+
+export function getRevenuePence({ cardPence, cashPence }: SalesTotals): number {
+  return cardPence + cashPence;
+}
+
+/** Rounds to the nearest penny. Returns 0 when there are no orders. */
+export function calculateAverageOrderPence(totals: SalesTotals): number {
+  return totals.orderCount === 0 ? 0 : Math.round(getRevenuePence(totals) / totals.orderCount);
+}
