@@ -1,1 +1,21 @@
-export {};
+export {
+  cancelOrder,
+  confirmPayment,
+  getOrder,
+  listActiveOrders,
+  listPastOrders,
+} from "./customerCalls";
+export { placeOrder } from "./placeOrder";
+export { listFullSlots } from "./slotCapacity";
+export {
+  acceptOrder,
+  cancelAcceptedOrder,
+  markCashPaid,
+  markNoShow,
+  refundOrder,
+  rejectOrder,
+  setStatus,
+  updateReadyTime,
+} from "./staffActions";
+export { getStaffOrder, listLiveOrders, listOrderHistory } from "./staffQueries";
+export { validateBasket } from "./validateBasket";

@@ -1,3 +1,75 @@
+import {
+  getPaymentDeadline,
+  hasAcceptanceTimedOut,
+  isAwaitingPayment,
+  isOrderTerminated,
+} from "@/domain/orders";
+import type { ShopSettings } from "@/domain/settings";
+import type { Firestore } from "firebase-admin/firestore";
+import * as logger from "firebase-functions/logger";
+import pLimit from "p-limit";
 import type { Dependencies } from "../dependencies";
+import { syncPayment } from "../payments/syncPayment";
+import { readSettings } from "../settings/settingsStore";
+import { getOrderCollection, queryOrdersInPhase } from "./orderStore";
+import type { StoredOrder } from "./storedOrder";
+import { transitionOrder, updateOrder } from "./updateOrder";
 
-export async function reconcileOrders(dependencies: Dependencies): Promise<void> {}
+const RECONCILIATION_CONCURRENCY = 20;
+
+function applyTimeouts(
+  order: StoredOrder,
+  { autoRejectMinutes }: ShopSettings,
+  now: Date,
+): StoredOrder {
+  if (isAwaitingPayment(order) && now >= getPaymentDeadline(order)) {
+    return transitionOrder(order, "payment_timeout", now);
+  }
+  if (hasAcceptanceTimedOut(order, autoRejectMinutes, now)) {
+    return transitionOrder(order, "acceptance_timeout", now);
+  }
+  return order;
+}
+
+async function reconcileOrder(
+  dependencies: Dependencies,
+  settings: ShopSettings,
+  orderId: string,
+): Promise<void> {
+  const { firestore, clock } = dependencies;
+  // Timeouts commit before any gateway call, so they take effect during a gateway outage too.
+  const order = await updateOrder(dependencies, orderId, (currentOrder, now) =>
+    applyTimeouts(currentOrder, settings, now),
+  );
+  if (order.needsPaymentSync) await syncPayment(dependencies, order);
+
+  // `syncPayment` throws unless the release succeeded, so no deleted order leaves an authorisation.
+  const isAbandoned = order.placedAt === null && isOrderTerminated(order);
+  if (isAbandoned && clock.getNow() >= getPaymentDeadline(order)) {
+    await getOrderCollection(firestore).doc(orderId).delete();
+  }
+}
+
+async function listUnsettledOrderIds(firestore: Firestore): Promise<Set<string>> {
+  const queries = [
+    getOrderCollection(firestore).where("needsPaymentSync", "==", true),
+    getOrderCollection(firestore).where("status", "==", "placed"),
+    queryOrdersInPhase(firestore, "unplaced"),
+  ];
+  const snapshots = await Promise.all(queries.map((query) => query.select().get()));
+  return new Set(snapshots.flatMap(({ docs }) => docs.map(({ id }) => id)));
+}
+
+/** Applies timeouts, retries payment actions and deletes expired unpaid orders, each independently. */
+export async function reconcileOrders(dependencies: Dependencies): Promise<void> {
+  const { firestore } = dependencies;
+  const [settings, orderIds] = await Promise.all([
+    readSettings(firestore),
+    listUnsettledOrderIds(firestore),
+  ]);
+  await pLimit(RECONCILIATION_CONCURRENCY).map(orderIds, (orderId) =>
+    reconcileOrder(dependencies, settings, orderId).catch((error: unknown) =>
+      logger.error(`Order reconciliation failed: orderId=${orderId}`, error),
+    ),
+  );
+}

@@ -96,11 +96,14 @@ export const orderSchema = orderTotalsSchema.extend({
   paymentMethod: paymentMethodSchema,
   paymentStatus: paymentStatusSchema,
   paymentRef: z.string().nullable(),
+  /** The sum of the refunds granted. The gateway may complete them later. */
   refundedPence: penceSchema,
   /** The shop's settings at placement. */
   prepMinutes: z.int(),
   deliveryMinutes: z.int(),
   readyAt: instantSchema.nullable(),
+  /** The `readyAt` given at acceptance. Set only once staff have moved it. */
+  originalReadyAt: instantSchema.nullish(),
   createdAt: instantSchema,
   /** When staff could first see the order. Null until a card payment is authorised. */
   placedAt: instantSchema.nullable(),

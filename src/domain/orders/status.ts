@@ -22,3 +22,8 @@ export function isOrderLive(order: Order): boolean {
     isOrderInProgress(order) || (order.status === "completed" && order.paymentStatus === "cash_due")
   );
 }
+
+/** True for a card or wallet order that can still be paid. Staff do not see it. */
+export function isAwaitingPayment(order: Order): boolean {
+  return order.placedAt === null && !isOrderTerminated(order);
+}

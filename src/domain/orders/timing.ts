@@ -1,5 +1,12 @@
+import type { Refusal } from "../api";
 import { addMinutes } from "../schedule";
 import type { Order } from "./schemas";
+
+const PAYMENT_TIMEOUT_MINUTES = 30;
+/** Allows for the time between choosing a ready time and submitting it. */
+const READY_TIME_TOLERANCE_MINUTES = 5;
+/** The scheduling horizon of two days, and a day for delays. */
+const MAX_READY_TIME_DAYS = 3;
 
 export function getTravelMinutes(order: Order): number {
   return order.fulfilment === "delivery" ? order.deliveryMinutes : 0;
@@ -22,4 +29,30 @@ export function getCookingDueAt(order: Order): Date | null {
   if (order.scheduledFor === null) return null;
   const readyAt = order.readyAt ?? addMinutes(order.scheduledFor, -getTravelMinutes(order));
   return addMinutes(readyAt, -order.prepMinutes);
+}
+
+/** Returns when an order that has not been paid expires. */
+export function getPaymentDeadline(order: Order): Date {
+  return addMinutes(order.createdAt, PAYMENT_TIMEOUT_MINUTES);
+}
+
+/** True after `autoRejectMinutes` without an answer; a scheduled order also waits until cooking is due. */
+export function hasAcceptanceTimedOut(order: Order, autoRejectMinutes: number, now: Date): boolean {
+  if (order.status !== "placed" || order.placedAt === null) return false;
+  const cookingDueAt = getCookingDueAt(order);
+  const isCookingDue = cookingDueAt === null || now >= cookingDueAt;
+  return isCookingDue && now >= addMinutes(order.placedAt, autoRejectMinutes);
+}
+
+export function findReadyTimeRefusal(readyAt: string, now: Date): Refusal | null {
+  if (addMinutes(readyAt, READY_TIME_TOLERANCE_MINUTES) < now) {
+    return { errorCode: "invalid_input", message: "That time has passed. Choose a later one." };
+  }
+  if (new Date(readyAt) > addMinutes(now, MAX_READY_TIME_DAYS * 24 * 60)) {
+    return {
+      errorCode: "invalid_input",
+      message: `Choose a time within the next ${MAX_READY_TIME_DAYS} days.`,
+    };
+  }
+  return null;
 }

@@ -1,0 +1,60 @@
+import { throwIfRefused } from "@/domain/api";
+import {
+  findTransitionRefusal,
+  getTransitionChanges,
+  isAwaitingCapture,
+  isOrderTerminated,
+  usesPaymentGateway,
+  type Transition,
+} from "@/domain/orders";
+import type { Dependencies } from "../dependencies";
+import { notifyOrderChange } from "../notifications/notifyOrderChange";
+import {
+  createOrderNotFoundError,
+  readOrder,
+  writeOrderChange,
+  type OrderChange,
+} from "./orderStore";
+import type { StoredOrder } from "./storedOrder";
+
+/** Returns the changed order, or `order` itself for no write. A transaction may run it repeatedly. */
+export type OrderUpdater = (order: StoredOrder, now: Date) => StoredOrder;
+
+/** Applies `transition`, or throws its refusal. Flags an order that now needs a gateway action. */
+export function transitionOrder(
+  order: StoredOrder,
+  transition: Transition,
+  now: Date,
+): StoredOrder {
+  throwIfRefused(findTransitionRefusal(order, transition));
+  const nextOrder = { ...order, ...getTransitionChanges(order, transition, now) };
+  const needsGatewayAction =
+    usesPaymentGateway(nextOrder) && (isAwaitingCapture(nextOrder) || isOrderTerminated(nextOrder));
+  return { ...nextOrder, needsPaymentSync: order.needsPaymentSync || needsGatewayAction };
+}
+
+export function createOrderChange(previousOrder: StoredOrder, nextOrder: StoredOrder): OrderChange {
+  return { previousOrder, order: { ...nextOrder, revision: previousOrder.revision + 1 } };
+}
+
+/** Changes an order in one transaction, so that exactly one of two conflicting changes succeeds. */
+export async function updateOrder(
+  dependencies: Dependencies,
+  orderId: string,
+  applyUpdate: OrderUpdater,
+): Promise<StoredOrder> {
+  const { firestore, clock } = dependencies;
+  const { previousOrder, order } = await firestore.runTransaction(async (transaction) => {
+    const currentOrder = await readOrder(firestore, orderId, transaction);
+    if (!currentOrder) throw createOrderNotFoundError();
+
+    const nextOrder = applyUpdate(currentOrder, clock.getNow());
+    if (nextOrder === currentOrder) return { previousOrder: currentOrder, order: currentOrder };
+
+    const change = createOrderChange(currentOrder, nextOrder);
+    writeOrderChange(firestore, transaction, change);
+    return change;
+  });
+  if (order !== previousOrder) await notifyOrderChange(dependencies, previousOrder, order);
+  return order;
+}

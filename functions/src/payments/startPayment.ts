@@ -1,0 +1,25 @@
+import { PAYMENT_RETURN_URL } from "@/domain/checkout";
+import type { Dependencies } from "../dependencies";
+import type { StoredOrder } from "../orders/storedOrder";
+import { updateOrder } from "../orders/updateOrder";
+import { requirePaymentGateway } from "./gatewayAccess";
+
+/** Creates the payment of a committed order, and stores its `paymentRef` and `paymentUrl`. */
+export async function startPayment(
+  dependencies: Dependencies,
+  order: StoredOrder,
+): Promise<StoredOrder> {
+  const { paymentRef, paymentUrl } = await requirePaymentGateway(dependencies).createPayment({
+    idempotencyKey: order.id,
+    orderNumber: order.number,
+    amountPence: order.totalPence,
+    paymentMethod: order.paymentMethod,
+    returnUrl: PAYMENT_RETURN_URL,
+  });
+  // An order that was superseded meanwhile has lost its flag, and its new payment needs a release.
+  return updateOrder(dependencies, order.id, (currentOrder) =>
+    currentOrder.paymentRef === null
+      ? { ...currentOrder, paymentRef, paymentUrl, needsPaymentSync: true }
+      : currentOrder,
+  );
+}
