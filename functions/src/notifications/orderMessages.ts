@@ -69,9 +69,8 @@ export function createCustomerText(change: OrderChange): PushText | null {
   if (previousOrder === null) return null;
   if (hasCustomerStatusChanged(change)) return createStatusText(change);
 
-  // The message about a staff cancellation has already announced its refund.
   const refundPence = order.refundedPence - previousOrder.refundedPence;
-  if (refundPence > 0 && order.terminationCause !== "staff_cancellation") {
+  if (refundPence > 0) {
     return { title: `Order ${order.number}: refund`, body: describeRefund(order, refundPence) };
   }
 

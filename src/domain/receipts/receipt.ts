@@ -1,5 +1,5 @@
 import { formatPhoneNumber } from "../accounts";
-import { formatAllergens, type AllergenSummary } from "../allergens";
+import { describeAllergenSummary, formatAllergens } from "../allergens";
 import { formatPence } from "../money";
 import { listOptionLabels, type Order, type OrderLine } from "../orders";
 import { calculateLineTotalPence } from "../pricing";
@@ -30,14 +30,11 @@ export type Receipt = {
 };
 
 export const RECEIPT_ALLERGEN_NOTICE =
-  "Our kitchen handles many allergens, so any dish may carry traces of others. Please call us if you're unsure.";
+  "Everything is cooked in one kitchen, so we can't rule out cross-contamination. Please call us if you're unsure.";
 
-function describeLineAllergens({ contains, isComplete }: AllergenSummary): string {
-  if (contains.length === 0) {
-    return isComplete ? "None of the 14 allergens listed" : "Ask us about allergens";
-  }
-  const allergenList = `Contains ${formatAllergens(contains)}`;
-  return isComplete ? allergenList : `${allergenList}. Ask us about other allergens`;
+/** True from acceptance, once a card order is paid, unless the order ended without a charge. */
+export function hasReceipt({ readyAt, paymentStatus }: Order): boolean {
+  return readyAt !== null && ["cash_due", "paid", "refunded"].includes(paymentStatus);
 }
 
 export function formatLineTitle({ quantity, nameSnapshot }: OrderLine): string {
@@ -98,7 +95,7 @@ export function createReceipt(order: Order, settings: ShopSettings): Receipt {
     lines: order.lines.map((line) => ({
       label: formatLineTitle(line),
       value: formatPence(calculateLineTotalPence(line)),
-      details: [...listLineDetails(line), describeLineAllergens(line.allergens)],
+      details: [...listLineDetails(line), describeAllergenSummary(line.allergens)],
     })),
     priceRows: listPriceRows(order),
     total: formatPence(order.totalPence),

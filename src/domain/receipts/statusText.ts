@@ -1,9 +1,9 @@
 import type { Fulfilment } from "../fields";
-import type { Order, OrderStatus, TerminationCause } from "../orders";
+import { isAwaitingCapture, type Order, type OrderStatus, type TerminationCause } from "../orders";
 
 /** A card order counts as accepted only once it is paid, because a refused capture cancels it. */
-export function getCustomerStatus({ status, paymentStatus }: Order): OrderStatus {
-  return status === "accepted" && paymentStatus === "authorised" ? "placed" : status;
+export function getCustomerStatus(order: Order): OrderStatus {
+  return isAwaitingCapture(order) ? "placed" : order.status;
 }
 
 const STATUS_LABELS: Record<Exclude<OrderStatus, "completed">, string> = {

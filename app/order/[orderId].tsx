@@ -1,0 +1,1 @@
+export { OrderTrackingScreen as default } from "@/features/orders";

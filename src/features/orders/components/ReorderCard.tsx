@@ -1,0 +1,42 @@
+import { sumQuantities } from "@/domain/basket";
+import { formatPence } from "@/domain/money";
+import type { Order } from "@/domain/orders";
+import { formatItemNames } from "@/domain/reorder";
+import { formatCount } from "@/domain/text";
+import { Card, Text } from "@/ui";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { usePastOrdersQuery } from "../hooks/useOrderLists";
+import { useReorderPlan } from "../hooks/useReorder";
+import { OrderPhoto } from "./OrderPhoto";
+import { ReorderAllergyBadge } from "./ReorderAllergyBadge";
+import { ReorderButton } from "./ReorderButton";
+
+function ReorderOffer({ order }: { order: Order }): ReactNode {
+  const plan = useReorderPlan(order);
+  if (!plan || plan.lines.length === 0) return null;
+  return (
+    <Card className="gap-3">
+      <View className="flex-row flex-wrap items-center justify-end gap-3">
+        <OrderPhoto lines={plan.lines} />
+        <View className="shrink grow basis-28">
+          <Text role="heading" variant="subheading">
+            Order again
+          </Text>
+          <Text variant="small" color="muted" numberOfLines={1}>
+            {formatItemNames(plan.lines)}
+          </Text>
+          <Text variant="smallStrong">{`${formatCount(sumQuantities(plan.lines), "item")} · ${formatPence(plan.subtotalPence)}`}</Text>
+        </View>
+        <ReorderButton order={order} size="compact" />
+      </View>
+      <ReorderAllergyBadge order={order} />
+    </Card>
+  );
+}
+
+/** Offers the last completed order at today's prices. Renders nothing when there is none to offer. */
+export function ReorderCard(): ReactNode {
+  const order = usePastOrdersQuery().data?.find(({ status }) => status === "completed");
+  return order ? <ReorderOffer order={order} /> : null;
+}
