@@ -1,7 +1,7 @@
 import { registerApp } from "@/registerApp";
-import { createAlertPlayer } from "@/services/alertPlayer";
 import { createGeolocation } from "@/services/geolocation";
 import { createPhotoPicker } from "@/services/photoPicker";
+import { createDevAlertPlayer } from "./services/alertPlayer";
 import { createDevBackendServices } from "./services/backendServices";
 import { createDevAppleSignIn } from "./services/appleSignIn";
 import { createDevDateTimePickers } from "./services/dateTimePickers";
@@ -15,7 +15,7 @@ import { createDevPushNotifications } from "./services/pushNotifications";
 
 registerApp({
   ...createDevBackendServices(),
-  alertPlayer: createAlertPlayer(),
+  alertPlayer: createDevAlertPlayer(),
   appleSignIn: createDevAppleSignIn(),
   dateTimePickers: createDevDateTimePickers(),
   filePicker: createDevFilePicker(),

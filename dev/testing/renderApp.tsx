@@ -44,6 +44,7 @@ function createDefaultHandlers({
     }),
     getDeals: () => ({ deals: [], redeemedDealIds: [] }),
     getProfile: () => buildProfile({ role: role ?? "customer" }),
+    getPopularItems: () => ({ itemIds: [] }),
     listAddresses: () => [],
     listFullSlots: () => [],
     listActiveOrders: () => [],

@@ -65,7 +65,11 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && <Icon icon={icon} size={18} color={color} />}
-      <Text variant="bodyStrong" color={color} className={detail ? "flex-1" : "shrink text-center"}>
+      <Text
+        variant="bodyStrong"
+        color={color}
+        className={detail ? "shrink grow" : "shrink text-center"}
+      >
         {label}
       </Text>
       {detail ? (

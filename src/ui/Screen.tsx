@@ -1,7 +1,26 @@
 import { clsx } from "clsx";
+import { useIsFocused } from "expo-router";
+import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Scrim } from "./Scrim";
+
+const SCRIM_HEIGHT_RATIO = 1.5;
+
+/** Keeps the status bar legible over a picture, and over the page that scrolls under it. */
+function StatusBarScrim({ topInset }: { topInset: number }): ReactNode {
+  const isFocused = useIsFocused();
+  return (
+    <View
+      className="absolute left-0 right-0 top-0"
+      style={{ height: topInset * SCRIM_HEIGHT_RATIO, pointerEvents: "none" }}
+    >
+      {isFocused && <StatusBar style="light" />}
+      <Scrim topOpacity={0.8} bottomOpacity={0} />
+    </View>
+  );
+}
 
 type Props = {
   children: ReactNode;
@@ -19,6 +38,7 @@ export function Screen({ children, isEdgeToEdge = false, isFullWidth = false }: 
       style={{ paddingTop: isEdgeToEdge ? 0 : top, paddingLeft: left, paddingRight: right }}
     >
       <View className={clsx("w-full flex-1", !isFullWidth && "max-w-2xl")}>{children}</View>
+      {isEdgeToEdge && <StatusBarScrim topInset={top} />}
     </View>
   );
 }

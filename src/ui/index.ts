@@ -21,6 +21,7 @@ export { QueryContent } from "./QueryContent";
 export { Screen } from "./Screen";
 export { ScreenBody } from "./ScreenBody";
 export { StackHeader, TabHeader } from "./ScreenHeader";
+export { Scrim } from "./Scrim";
 export { SearchField } from "./SearchField";
 export { Section } from "./Section";
 export { SegmentedControl } from "./SegmentedControl";

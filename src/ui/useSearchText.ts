@@ -20,6 +20,7 @@ export function useSearchText(): SearchText {
   function setText(text: string): void {
     setInputText(text);
     debouncedSetSearchText(text);
+    if (text === "") debouncedSetSearchText.flush();
   }
 
   return { inputText, searchText, setText };

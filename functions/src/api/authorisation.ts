@@ -4,9 +4,17 @@ import type { Auth } from "firebase-admin/auth";
 import type { CallableRequest } from "firebase-functions/https";
 import type { Caller } from "./handlerTypes";
 
+/** Excludes password and anonymous accounts, which anyone can create without proving an address. */
+const SIGN_IN_PROVIDERS = ["custom", "apple.com"];
+
 export function getCaller({ auth }: CallableRequest): Caller | null {
-  if (!auth) return null;
-  return { userId: auth.uid, email: auth.token.email ?? null, role: getRoleFromClaims(auth.token) };
+  if (!auth || !SIGN_IN_PROVIDERS.includes(auth.token.firebase.sign_in_provider)) return null;
+  return {
+    userId: auth.uid,
+    email: auth.token.email ?? null,
+    role: getRoleFromClaims(auth.token),
+    idToken: auth.rawToken,
+  };
 }
 
 /** An ID token keeps its claims for up to an hour after a demotion, so this reads the user record. */

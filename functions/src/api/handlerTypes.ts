@@ -2,7 +2,7 @@ import type { Role } from "@/domain/accounts";
 import type { ApiContract, CallName, CallOutput, ParsedCallInput } from "@/domain/api";
 import type { Dependencies } from "../dependencies";
 
-export type Caller = { userId: string; email: string | null; role: Role };
+export type Caller = { userId: string; email: string | null; role: Role; idToken: string };
 
 export type PublicContext = Dependencies & { caller: Caller | null; ipAddress: string };
 export type SignedInContext = PublicContext & { caller: Caller };

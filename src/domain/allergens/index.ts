@@ -1,1 +1,2 @@
 export * from "./allergens";
+export * from "./descriptions";

@@ -1,4 +1,4 @@
-import { formatAllergens, type AllergenSummary } from "../allergens";
+import { describeAllergenSummary } from "../allergens";
 import { formatPence } from "../money";
 import { listOrderLines, type BasketQuote } from "./priceBasket";
 import type { QuoteSummary } from "./quoteSummary";
@@ -10,13 +10,6 @@ export type QuoteChange = {
   before: string;
   after: string;
 };
-
-function describeAllergens({ contains, isComplete }: AllergenSummary): string {
-  if (contains.length === 0) return isComplete ? "none listed" : "ask us about allergens";
-  return isComplete
-    ? formatAllergens(contains)
-    : `${formatAllergens(contains)}; ask us about others`;
-}
 
 function comparePrices(label: string, beforePence: number, afterPence: number): QuoteChange {
   return { type: "price", label, before: formatPence(beforePence), after: formatPence(afterPence) };
@@ -36,8 +29,8 @@ export function listQuoteChanges(
         {
           type: "allergens",
           label: line.nameSnapshot,
-          before: describeAllergens(expectedLine.allergens),
-          after: describeAllergens(line.allergens),
+          before: describeAllergenSummary(expectedLine.allergens),
+          after: describeAllergenSummary(line.allergens),
         },
       ];
     },

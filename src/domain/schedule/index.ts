@@ -1,4 +1,4 @@
-export { getTradingDate, listOpeningIntervals } from "./openingPeriods";
+export { formatOpeningIntervals, getTradingDate, listOpeningIntervals } from "./openingPeriods";
 export * from "./shopStatus";
 export * from "./shopTime";
 export * from "./slots";

@@ -15,6 +15,11 @@ export function listOpeningIntervals(
   );
 }
 
+/** Returns "12:00–14:30, 17:00–01:00". */
+export function formatOpeningIntervals(intervals: OpeningInterval[]): string {
+  return intervals.map(({ open, close }) => `${open}–${close}`).join(", ");
+}
+
 function listPeriodsOpeningOn(settings: ShopSettings, calendarDate: string): OpeningPeriod[] {
   return listOpeningIntervals(settings, calendarDate)
     .map(({ open, close }) => {

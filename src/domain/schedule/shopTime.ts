@@ -11,7 +11,8 @@ type Instant = Date | string;
 
 export const MINUTE_MS = 60_000;
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
 
 // A time-zone lookup costs up to a millisecond, and offsets change only on a quarter hour.
 const utcOffsetCache = new Map<string, number>();
@@ -54,6 +55,12 @@ export function resolveWallTime(calendarDate: string, wallTime: string, timezone
     (offsetMs) => getUtcOffsetMs(wallTimeMs - offsetMs, timezone) === offsetMs,
   );
   return new Date(wallTimeMs - (validOffsetMs ?? earlierOffsetMs));
+}
+
+/** True during the second pass through the hour that repeats when the clocks go back. */
+export function isRepeatedWallTime(instant: Date, timezone: string): boolean {
+  const epochMs = instant.getTime();
+  return getUtcOffsetMs(epochMs - HOUR_MS, timezone) > getUtcOffsetMs(epochMs, timezone);
 }
 
 export function addMinutes(instant: Instant, minuteCount: number): Date {

@@ -2,7 +2,7 @@ import type { Fulfilment } from "../fields";
 import type { ShopSettings } from "../settings";
 import { listUpcomingPeriods } from "./openingPeriods";
 import { getTimedPauseEnd } from "./shopStatus";
-import { addMinutes, MINUTE_MS } from "./shopTime";
+import { addMinutes, isRepeatedWallTime, MINUTE_MS } from "./shopTime";
 
 export const SLOT_INTERVAL_MINUTES = 15;
 const SCHEDULING_HORIZON_MINUTES = 48 * 60;
@@ -34,7 +34,7 @@ export function listSlots(settings: ShopSettings, fulfilment: Fulfilment, now: D
     const cookingStart = opensAt > earliestCookingStart ? opensAt : earliestCookingStart;
     let slot = roundUpToSlot(addMinutes(cookingStart, getLeadTimeMinutes(settings, fulfilment)));
     while (slot < closesAt && slot <= latestSlot) {
-      slots.push(slot);
+      if (!isRepeatedWallTime(slot, settings.timezone)) slots.push(slot);
       slot = addMinutes(slot, SLOT_INTERVAL_MINUTES);
     }
   }

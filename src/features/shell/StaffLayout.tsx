@@ -6,8 +6,9 @@ import type { ReactNode } from "react";
 export function StaffLayout(): ReactNode {
   return (
     <RoleGuard requiredRole="staff" signInMessage="Use your work email to open staff mode.">
-      <Stack screenOptions={{ headerShown: false }} />
-      <OrderMonitor />
+      <OrderMonitor>
+        <Stack screenOptions={{ headerShown: false }} />
+      </OrderMonitor>
     </RoleGuard>
   );
 }

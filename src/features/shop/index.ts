@@ -9,3 +9,5 @@ export {
   useShopQuery,
   useShopSettings,
 } from "./hooks/useShop";
+export { ShopStatusNotice } from "./components/ShopStatusNotice";
+export { describeShopStatus, SHOP_STATE_DISPLAY } from "./shopStatusText";

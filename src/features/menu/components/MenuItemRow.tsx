@@ -1,0 +1,70 @@
+import { describeAllergenSummary } from "@/domain/allergens";
+import {
+  getSelectionAllergens,
+  isItemOrderable,
+  type MenuIndex,
+  type MenuItem,
+} from "@/domain/menu";
+import { formatPence } from "@/domain/money";
+import { AllergyBadge } from "@/features/allergies";
+import { Badge, Text } from "@/ui";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { MenuItemPhoto } from "./MenuItemPhoto";
+import { QuickAddButton } from "./QuickAddButton";
+import { TagBadges } from "./TagBadges";
+
+export function MenuItemRow({
+  menuItem,
+  menuIndex,
+}: {
+  menuItem: MenuItem;
+  menuIndex: MenuIndex;
+}): ReactNode {
+  const isOrderable = isItemOrderable(menuItem, menuIndex);
+  const allergens = getSelectionAllergens(menuItem, [], menuIndex);
+  const color = isOrderable ? "foreground" : "muted";
+  return (
+    <View className="mx-4 border-b border-border">
+      <Pressable
+        role="button"
+        onPress={() => router.push(`/item/${menuItem.id}`)}
+        className="flex-row gap-4 py-3.5 active:opacity-70"
+      >
+        <View className="flex-1 gap-1">
+          <Text variant="bodyStrong" color={color}>
+            {menuItem.name}
+          </Text>
+          {menuItem.description !== "" && (
+            <Text variant="small" color="muted" numberOfLines={2}>
+              {menuItem.description}
+            </Text>
+          )}
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <Text variant="bodyStrong" color={color}>
+              {formatPence(menuItem.pricePence)}
+            </Text>
+            {isOrderable ? <TagBadges tags={menuItem.tags} /> : <Badge label="Unavailable" />}
+            <AllergyBadge summary={allergens} />
+          </View>
+          <Text variant="caption" color="muted">
+            {menuItem.isPlatter
+              ? "Allergens depend on your choices"
+              : describeAllergenSummary(allergens)}
+          </Text>
+        </View>
+        <MenuItemPhoto
+          photoUrl={menuItem.photoUrl}
+          isDimmed={!isOrderable}
+          className="h-[104px] w-[104px] rounded-photo"
+        />
+      </Pressable>
+      {isOrderable && (
+        <View className="absolute right-0 top-[74px]">
+          <QuickAddButton menuItem={menuItem} allergens={allergens} />
+        </View>
+      )}
+    </View>
+  );
+}

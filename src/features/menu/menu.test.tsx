@@ -1,0 +1,158 @@
+import { ApiError } from "@/domain/api";
+import { useBasketStore } from "@/stores";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { DEMO_CATEGORIES } from "../../../dev/seed/demoShop";
+import { buildDemoLine, findDemoMenuItem } from "../../../dev/testing/demoOrders";
+import { renderApp } from "../../../dev/testing/renderApp";
+
+const [STARTERS] = DEMO_CATEGORIES;
+
+function failAsUnreachable() {
+  throw new ApiError(
+    "unreachable",
+    "We can't reach the shop. Check your connection and try again.",
+  );
+}
+const UNREACHABLE_HANDLERS = { getMenu: failAsUnreachable, getSettings: failAsUnreachable };
+
+function renderMenu(options) {
+  return renderApp("/menu", { categories: [STARTERS], ...options });
+}
+
+function renderItem(name, options) {
+  return renderApp(`/item/${findDemoMenuItem(name).id}`, {
+    categories: DEMO_CATEGORIES,
+    ...options,
+  });
+}
+
+async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+describe("Menu", () => {
+  test("quick add puts a dish in the basket", async () => {
+    await renderMenu();
+
+    await pressControl("button", "Add Spring Rolls");
+
+    expect(screen.getByRole("button", { name: "View basket, 1 item, £4.80" })).toBeOnTheScreen();
+  });
+
+  test("quick add asks before adding a declared allergen", async () => {
+    await renderMenu({ basket: { allergies: ["peanuts"] } });
+
+    await pressControl("button", "Add Chicken Satay");
+
+    expect(await screen.findByRole("button", { name: "Add anyway" })).toBeOnTheScreen();
+    expect(useBasketStore.getState().lines).toEqual([]);
+  });
+
+  test("a full basket names its limit", async () => {
+    const lines = Array.from({ length: 100 }, () => buildDemoLine("Chicken Satay", 20));
+    await renderMenu({ basket: { lines } });
+
+    await pressControl("button", "Add Spring Rolls");
+
+    expect(screen.getByText("A basket holds at most 100 lines.")).toBeOnTheScreen();
+  });
+
+  test("search leaves only matching dishes", async () => {
+    await renderMenu();
+    await screen.findByText("Spring Rolls");
+
+    fireEvent.changeText(screen.getByLabelText("Search dishes"), "satay");
+
+    await waitFor(() => expect(screen.queryByText("Spring Rolls")).not.toBeOnTheScreen());
+    expect(screen.getByText("Chicken Satay")).toBeOnTheScreen();
+  });
+
+  test("an empty menu says that it is coming soon", async () => {
+    await renderMenu({ categories: [] });
+
+    expect(await screen.findByText("Menu coming soon")).toBeOnTheScreen();
+  });
+
+  test("a cold start without the backend shows the cached menu", async () => {
+    await renderMenu();
+    await screen.findByText("Spring Rolls");
+    screen.unmount();
+
+    await renderMenu({ handlers: UNREACHABLE_HANDLERS });
+
+    expect(await screen.findByText("Spring Rolls")).toBeOnTheScreen();
+  });
+
+  test.each(["{not json", '{"formatVersion":1,"value":{"items":7}}'])(
+    "discards a cache that holds %s",
+    async (damagedValue) => {
+      await renderMenu();
+      await screen.findByText("Spring Rolls");
+      screen.unmount();
+      for (const key of await AsyncStorage.getAllKeys())
+        await AsyncStorage.setItem(key, damagedValue);
+
+      await renderMenu({ handlers: UNREACHABLE_HANDLERS });
+
+      expect(await screen.findByText("We couldn't load the menu")).toBeOnTheScreen();
+    },
+  );
+});
+
+describe("Item Detail", () => {
+  test("Add is disabled until the required group is met", async () => {
+    await renderItem("Chicken Chow Mein");
+
+    expect(await screen.findByRole("button", { name: "Add" })).toBeDisabled();
+  });
+
+  test("choosing another size replaces the first", async () => {
+    await renderItem("Chicken Chow Mein");
+
+    await pressControl("radio", "Regular");
+    await pressControl("radio", "Large");
+
+    expect(screen.getByRole("radio", { name: "Regular" })).not.toBeChecked();
+  });
+
+  test("a full group disables its other options", async () => {
+    await renderItem("Spring Rolls");
+
+    await pressControl("checkbox", "Satay sauce");
+    await pressControl("checkbox", "Curry sauce");
+
+    expect(screen.getByRole("checkbox", { name: "Sweet chilli sauce" })).toBeDisabled();
+  });
+
+  test("a peanut allergy is caught in an added sauce", async () => {
+    await renderItem("Spring Rolls", { basket: { allergies: ["peanuts"] } });
+
+    await pressControl("checkbox", "Satay sauce");
+
+    expect(screen.getByText("Allergy warning. Contains peanuts.")).toBeOnTheScreen();
+  });
+
+  test("a peanut allergy is caught in a platter's satay", async () => {
+    await renderItem("Sharing Platter", { basket: { allergies: ["peanuts"] } });
+
+    await pressControl("button", "Choose Chicken Satay");
+
+    expect(screen.getByText("Allergy warning. Contains peanuts.")).toBeOnTheScreen();
+  });
+
+  test("Update replaces the edited line", async () => {
+    const line = buildDemoLine("Chicken Chow Mein", 1, ["Regular"]);
+    await renderApp(`/item/${line.itemId}?lineId=${line.id}`, {
+      categories: DEMO_CATEGORIES,
+      basket: { lines: [line] },
+    });
+
+    await pressControl("button", "Increase quantity");
+    await pressControl("button", "Update");
+
+    await waitFor(() =>
+      expect(useBasketStore.getState().lines).toEqual([{ ...line, quantity: 2 }]),
+    );
+  });
+});
