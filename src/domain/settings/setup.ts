@@ -1,11 +1,8 @@
-import { WEEKDAYS, type ShopSettings, type WeeklyHours } from "./schemas";
+import type { ShopSettings } from "./schemas";
+import { countOpenWeekdays } from "./weeklyHours";
 
 export const SETUP_STEPS = ["details", "hours", "delivery", "menu"] as const;
 export type SetupStep = (typeof SETUP_STEPS)[number];
-
-export function hasOpeningHours(hours: WeeklyHours): boolean {
-  return WEEKDAYS.some((weekday) => hours[weekday].length > 0);
-}
 
 /** Returns the incomplete steps, in checklist order. `menuItemCount` counts what customers can see. */
 export function listRemainingSetupSteps(
@@ -14,7 +11,7 @@ export function listRemainingSetupSteps(
 ): SetupStep[] {
   const isCompleteByStep: Record<SetupStep, boolean> = {
     details: settings.phone !== "" && settings.addressLine !== "",
-    hours: hasOpeningHours(settings.hours),
+    hours: countOpenWeekdays(settings.hours) > 0,
     delivery: settings.deliveryEnabled || settings.collectionOnlyConfirmed,
     menu: menuItemCount > 0,
   };
