@@ -1,2 +1,10 @@
+export { ClosedDatesScreen } from "./ClosedDatesScreen";
 export { PauseSheet } from "./components/PauseSheet";
 export { SetupReminder } from "./components/SetupReminder";
+export { DeliverySettingsScreen } from "./DeliverySettingsScreen";
+export { KitchenSettingsScreen } from "./KitchenSettingsScreen";
+export { OpeningHoursScreen } from "./OpeningHoursScreen";
+export { SettingsScreen } from "./SettingsScreen";
+export { SetupScreen } from "./SetupScreen";
+export { ShopDetailsScreen } from "./ShopDetailsScreen";
+export { TeamScreen } from "./TeamScreen";

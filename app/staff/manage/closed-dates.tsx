@@ -1,0 +1,1 @@
+export { ClosedDatesScreen as default } from "@/features/staff-settings";

@@ -1,0 +1,1 @@
+export { KitchenSettingsScreen as default } from "@/features/staff-settings";

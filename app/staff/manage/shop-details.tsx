@@ -1,0 +1,1 @@
+export { ShopDetailsScreen as default } from "@/features/staff-settings";

@@ -1,0 +1,107 @@
+import { getShopCoordinates, type AreaBounds } from "@/domain/delivery";
+import { deliverySettingsSchema, type ShopSettings } from "@/domain/settings";
+import { ChoiceRow, Notice } from "@/ui";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { router } from "expo-router";
+import MapPinOff from "lucide-react-native/icons/map-pin-off";
+import type { ReactNode } from "react";
+import { useController, useForm } from "react-hook-form";
+import { View } from "react-native";
+import { DeliveryFields } from "./components/DeliveryFields";
+import { SETTINGS_FORM_OPTIONS, SettingsForm } from "./components/SettingsForm";
+import { SettingsPage } from "./components/SettingsPage";
+
+type Props = { settings: ShopSettings; areaBounds: AreaBounds | null };
+
+function DeliveryUnavailableNotice({ settings: { postcode }, areaBounds }: Props): ReactNode {
+  if (!areaBounds) {
+    return (
+      <Notice
+        tone="info"
+        icon={MapPinOff}
+        title="Collection only for now."
+        message="Delivery needs a map of the postcodes around your shop, and this app has none yet. Ask whoever set up the app to import your area."
+      />
+    );
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon={MapPinOff}
+      message={
+        postcode === ""
+          ? "To deliver, add your shop's address first."
+          : `We can't find ${postcode} on the delivery map. To deliver, check your postcode and save it again.`
+      }
+      action={{ label: "Shop details", onPress: () => router.push("/staff/manage/shop-details") }}
+    />
+  );
+}
+
+function DeliverySettingsForm({ settings, areaBounds }: Props): ReactNode {
+  const shop = getShopCoordinates(settings);
+  const canDeliver = shop !== null && areaBounds !== null;
+  // Delivery is preselected until the manager chooses collection only.
+  const values = {
+    deliveryEnabled: canDeliver && !settings.collectionOnlyConfirmed,
+    deliveryRadiusM: settings.deliveryRadiusM,
+    deliveryFeePence: settings.deliveryFeePence,
+    freeDeliveryOverPence: settings.freeDeliveryOverPence,
+    minOrderPence: settings.minOrderPence,
+    deliveryMinutes: settings.deliveryMinutes,
+  };
+  const form = useForm({
+    ...SETTINGS_FORM_OPTIONS,
+    resolver: zodResolver(deliverySettingsSchema),
+    values,
+  });
+  const { value: deliveryEnabled, onChange: setDeliveryEnabled } = useController({
+    control: form.control,
+    name: "deliveryEnabled",
+  }).field;
+
+  function selectCollectionOnly(): void {
+    // An invalid value in a hidden field would block saving with no visible error.
+    if (!deliverySettingsSchema.safeParse(form.getValues()).success)
+      form.reset(values, { keepDirtyValues: false });
+    setDeliveryEnabled(false);
+  }
+
+  return (
+    <SettingsForm
+      callName="updateDeliverySettings"
+      form={form}
+      savedMessage="Delivery settings saved"
+    >
+      {!canDeliver && <DeliveryUnavailableNotice settings={settings} areaBounds={areaBounds} />}
+      <View role="radiogroup" aria-label="How customers get their food" className="gap-2">
+        <ChoiceRow
+          role="radio"
+          label="Delivery and collection"
+          isChecked={deliveryEnabled}
+          disabled={!canDeliver}
+          onPress={() => setDeliveryEnabled(true)}
+        />
+        <ChoiceRow
+          role="radio"
+          label="Collection only"
+          isChecked={!deliveryEnabled}
+          onPress={selectCollectionOnly}
+        />
+      </View>
+      {canDeliver && deliveryEnabled && (
+        <DeliveryFields control={form.control} shop={shop} areaBounds={areaBounds} />
+      )}
+    </SettingsForm>
+  );
+}
+
+export function DeliverySettingsScreen(): ReactNode {
+  return (
+    <SettingsPage title="Delivery">
+      {({ settings, areaBounds }) => (
+        <DeliverySettingsForm settings={settings} areaBounds={areaBounds} />
+      )}
+    </SettingsPage>
+  );
+}

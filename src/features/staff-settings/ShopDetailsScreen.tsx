@@ -1,0 +1,60 @@
+import { formatPhoneNumber } from "@/domain/accounts";
+import { shopDetailsSchema, type ShopSettings } from "@/domain/settings";
+import { FormTextField, Text } from "@/ui";
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { SETTINGS_FORM_OPTIONS, SettingsForm } from "./components/SettingsForm";
+import { SettingsPage } from "./components/SettingsPage";
+
+function ShopDetailsForm({ settings }: { settings: ShopSettings }): ReactNode {
+  const { addressLine, postcode, phone } = settings;
+  const form = useForm({
+    ...SETTINGS_FORM_OPTIONS,
+    resolver: zodResolver(shopDetailsSchema),
+    values: { addressLine, postcode, phone: formatPhoneNumber(phone) },
+  });
+
+  return (
+    <SettingsForm callName="updateShopDetails" form={form} savedMessage="Shop details saved">
+      <Text color="muted">Customers see these when they collect an order or need to call you.</Text>
+      <FormTextField
+        control={form.control}
+        name="addressLine"
+        label="Number and street"
+        autoCapitalize="words"
+        autoComplete="street-address"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("postcode")}
+      />
+      <FormTextField
+        control={form.control}
+        name="postcode"
+        label="Postcode"
+        hint="Delivery distances are measured from here."
+        autoCapitalize="characters"
+        autoComplete="postal-code"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("phone")}
+      />
+      <FormTextField
+        control={form.control}
+        name="phone"
+        label="Phone number"
+        autoComplete="tel"
+        keyboardType="phone-pad"
+      />
+    </SettingsForm>
+  );
+}
+
+export function ShopDetailsScreen(): ReactNode {
+  return (
+    <SettingsPage title="Shop details">
+      {({ settings }) => <ShopDetailsForm settings={settings} />}
+    </SettingsPage>
+  );
+}

@@ -1,0 +1,62 @@
+import type { CallInput } from "@/domain/api";
+import type { AreaBounds, Coordinates } from "@/domain/delivery";
+import { getMaxDeliveryRadiusM } from "@/domain/settings";
+import { Divider, FormNumberField } from "@/ui";
+import type { ReactNode } from "react";
+import { useController, type Control } from "react-hook-form";
+import { DeliveryRadiusField } from "./DeliveryRadiusField";
+
+type Props = {
+  control: Control<CallInput<"updateDeliverySettings">>;
+  shop: Coordinates;
+  areaBounds: AreaBounds;
+};
+
+export function DeliveryFields({ control, shop, areaBounds }: Props): ReactNode {
+  const { value: radiusM, onChange: setRadiusM } = useController({
+    control,
+    name: "deliveryRadiusM",
+  }).field;
+  return (
+    <>
+      <DeliveryRadiusField
+        shop={shop}
+        radiusM={radiusM}
+        maxRadiusM={getMaxDeliveryRadiusM(shop, areaBounds)}
+        onChange={setRadiusM}
+      />
+      <Divider />
+      <FormNumberField
+        control={control}
+        name="deliveryFeePence"
+        format="pounds"
+        label="Delivery fee"
+        selectTextOnFocus
+      />
+      <FormNumberField
+        control={control}
+        name="freeDeliveryOverPence"
+        format="pounds"
+        label="Free delivery from"
+        selectTextOnFocus
+        hint="Before any discount. Leave it empty to always charge the fee."
+      />
+      <FormNumberField
+        control={control}
+        name="minOrderPence"
+        format="pounds"
+        label="Minimum order"
+        selectTextOnFocus
+        hint="After any discount. Collection has no minimum."
+      />
+      <FormNumberField
+        control={control}
+        name="deliveryMinutes"
+        format="integer"
+        label="Delivery time"
+        suffix="minutes"
+        hint="How long the journey usually takes."
+      />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import type { CallInput } from "@/domain/api";
+import { useApiMutation } from "@/providers";
+import {
+  Button,
+  ConnectivityBanner,
+  ErrorNotice,
+  ScreenBody,
+  showToast,
+  UnsavedChangesGuard,
+} from "@/ui";
+import type { ReactNode } from "react";
+import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
+import { SETTINGS_HREF } from "./SettingsPage";
+
+/** With these options, a field follows the server's value until it is edited. */
+export const SETTINGS_FORM_OPTIONS = {
+  mode: "onTouched",
+  resetOptions: { keepDirtyValues: true },
+} as const;
+
+type SectionCallName =
+  "updateShopDetails" | "updateOpeningHours" | "updateDeliverySettings" | "updateKitchenSettings";
+
+type Props<Name extends SectionCallName, Values extends FieldValues> = {
+  callName: Name;
+  form: UseFormReturn<Values, unknown, CallInput<Name>>;
+  savedMessage: string;
+  children: ReactNode;
+};
+
+/** Saves `form` through `callName`, then closes the screen. */
+export function SettingsForm<Name extends SectionCallName, Values extends FieldValues>({
+  callName,
+  form,
+  savedMessage,
+  children,
+}: Props<Name, Values>): ReactNode {
+  const { isDirty } = useFormState({ control: form.control });
+  const { mutate, isPending, isSuccess, error } = useApiMutation(callName, {
+    invalidates: ["getSettings"],
+  });
+  const submitForm = form.handleSubmit((values) =>
+    mutate(values, { onSuccess: () => showToast(savedMessage) }),
+  );
+
+  return (
+    <>
+      <ScreenBody
+        footer={
+          <>
+            <ErrorNotice error={error} />
+            <Button label="Save" isLoading={isPending} onPress={submitForm} />
+          </>
+        }
+      >
+        <ConnectivityBanner message="You can save once you're connected." />
+        {children}
+      </ScreenBody>
+      <UnsavedChangesGuard
+        hasChanges={isDirty}
+        isFinished={isSuccess}
+        fallbackHref={SETTINGS_HREF}
+      />
+    </>
+  );
+}
