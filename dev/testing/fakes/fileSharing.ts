@@ -1,5 +1,5 @@
 import type { FileSharing } from "@/services/fileSharing";
 
 export function createFakeFileSharing(): FileSharing {
-  return {};
+  return { shareCsvFile: jest.fn(async () => undefined) };
 }

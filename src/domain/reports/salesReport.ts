@@ -78,8 +78,6 @@ export function createSalesReport(source: ReportSource): SalesReport {
   const firstDate = getFirstReportDate(currentDate, dayCount);
   const isHourly = dayCount === 1;
   return {
-    firstDate,
-    lastDate: currentDate,
     totals: sumSalesTotals(summaries.map(({ totals }) => totals)),
     bucketUnit: isHourly ? "hour" : "day",
     buckets: isHourly

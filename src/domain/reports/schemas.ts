@@ -43,8 +43,6 @@ const salesBucketSchema = z.object({
 export type SalesBucket = z.infer<typeof salesBucketSchema>;
 
 export const salesReportSchema = z.object({
-  firstDate: calendarDateSchema,
-  lastDate: calendarDateSchema,
   totals: salesTotalsSchema,
   bucketUnit: z.enum(["hour", "day"]),
   buckets: z.array(salesBucketSchema),
