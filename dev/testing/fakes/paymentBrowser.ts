@@ -1,5 +1,7 @@
 import type { PaymentBrowser } from "@/services/paymentBrowser";
 
-export function createFakePaymentBrowser(): PaymentBrowser {
-  return {};
+/** Records each page, and returns at once as if it had been closed. */
+export function createFakePaymentBrowser(): PaymentBrowser & { openedUrls: string[] } {
+  const openedUrls: string[] = [];
+  return { openedUrls, openPaymentPage: async (paymentUrl) => void openedUrls.push(paymentUrl) };
 }

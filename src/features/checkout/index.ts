@@ -1,1 +1,3 @@
-export function usePendingOrderRecovery(): void {}
+export { CheckoutScreen } from "./CheckoutScreen";
+export { usePendingOrderRecovery } from "./hooks/usePendingOrderRecovery";
+export { redirectSystemPath } from "./redirectSystemPath";

@@ -1,6 +1,6 @@
-import { formatPence } from "@/domain/money";
-import { PriceAdjustmentRows, ShopStatusNotice } from "@/features/shop";
-import { AmountRow, ConnectivityBanner, Divider, ScreenBody } from "@/ui";
+import { SkippedItemsNotice } from "@/features/orders";
+import { ShopStatusNotice } from "@/features/shop";
+import { ConnectivityBanner, ScreenBody } from "@/ui";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated from "react-native-reanimated";
@@ -12,6 +12,7 @@ import { DealSection } from "./DealSection";
 import { DeliveryProgress } from "./DeliveryProgress";
 import { FulfilmentControl } from "./FulfilmentControl";
 import { QuoteChangesCard } from "./QuoteChangesCard";
+import { QuoteTotals } from "./QuoteTotals";
 
 type Props = { pricedBasket: PricedBasket; onRefresh(): Promise<void> };
 
@@ -27,6 +28,7 @@ export function BasketContent({ pricedBasket, onRefresh }: Props): ReactNode {
       <QuoteChangesCard review={review} />
       <FulfilmentControl fulfilment={basket.fulfilment} />
       <ShopStatusNotice />
+      <SkippedItemsNotice />
       <BasketLines lines={basket.lines} menuIndex={context.menuIndex} />
       <Animated.View layout={LAYOUT_TRANSITION}>
         <View className="-mt-1.5 gap-3.5">
@@ -34,12 +36,7 @@ export function BasketContent({ pricedBasket, onRefresh }: Props): ReactNode {
             <DeliveryProgress quote={quote} settings={context.settings} />
           )}
           <DealSection pricedBasket={pricedBasket} />
-          <View className="gap-2">
-            <AmountRow label="Subtotal" amount={formatPence(quote.subtotalPence)} />
-            <PriceAdjustmentRows totals={quote} fulfilment={basket.fulfilment} />
-            <Divider />
-            <AmountRow label="Total" amount={formatPence(quote.totalPence)} variant="heading" />
-          </View>
+          <QuoteTotals subtotalLabel="Subtotal" quote={quote} fulfilment={basket.fulfilment} />
         </View>
       </Animated.View>
     </ScreenBody>

@@ -1,0 +1,45 @@
+import type { Order } from "@/domain/orders";
+import { useNotificationPrompt } from "@/features/notifications";
+import { useServerClock } from "@/features/shop";
+import { invalidateCalls, useServices } from "@/providers";
+import { clearBasket, replaceBasketLines, useBasketStore, useSession } from "@/stores";
+import { playSuccessHaptic } from "@/ui";
+import { useQueryClient } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { clearAttemptFailure } from "../attempt/attemptTask";
+import type { AttemptContext } from "../attempt/orderAttemptFlow";
+import type { OrderAttempt } from "../attempt/orderAttemptStore";
+import { setScheduledFor } from "../useCheckoutStore";
+
+/** Keeps any line that was added after the order was sent. */
+function clearOrderedLines(orderedLineIds: string[]): void {
+  const laterLines = useBasketStore
+    .getState()
+    .lines.filter(({ id }) => !orderedLineIds.includes(id));
+  clearBasket();
+  replaceBasketLines(laterLines);
+}
+
+/** Returns null while signed out. */
+export function useAttemptContext(): AttemptContext | null {
+  const { api, paymentBrowser } = useServices();
+  const { getNow } = useServerClock();
+  const session = useSession();
+  const queryClient = useQueryClient();
+  const promptForNotifications = useNotificationPrompt();
+
+  function onPlaced(order: Order, { lineIds }: OrderAttempt): void {
+    queryClient.setQueryData(["getOrder", { orderId: order.id }], order);
+    void invalidateCalls(queryClient, ["listActiveOrders", "getDeals"]);
+    // Back from tracking then leads to the tabs, not to the finished checkout.
+    router.dismissTo("/");
+    router.push(`/order/${order.id}`);
+    clearOrderedLines(lineIds);
+    setScheduledFor(null);
+    clearAttemptFailure();
+    playSuccessHaptic();
+    promptForNotifications();
+  }
+
+  return session && { api, paymentBrowser, getNow, onPlaced, userId: session.userId };
+}

@@ -1,0 +1,39 @@
+import type { CallName } from "@/domain/api";
+import { PRICING_CALL_NAMES } from "@/features/basket";
+import { invalidateCalls } from "@/providers";
+import { useQueryClient } from "@tanstack/react-query";
+import { clearAttemptFailure, runAttemptTask } from "../attempt/attemptTask";
+import { resolveAttempt, submitOrder, type OrderDraft } from "../attempt/orderAttemptFlow";
+import type { OrderAttempt } from "../attempt/orderAttemptStore";
+import { useAttemptContext } from "./useAttemptContext";
+
+const CHECKOUT_CALL_NAMES: CallName[] = [...PRICING_CALL_NAMES, "validateBasket", "listFullSlots"];
+
+type OrderSubmission = {
+  submitDraft(draft: OrderDraft): void;
+  retryAttempt(attempt: OrderAttempt): void;
+};
+
+export function useOrderSubmission(): OrderSubmission {
+  const context = useAttemptContext();
+  const queryClient = useQueryClient();
+
+  // A refusal usually means that the device's data is outdated, and current data shows what to fix.
+  function refreshAfterFailure(failureMessage: string | null): void {
+    if (failureMessage) void invalidateCalls(queryClient, CHECKOUT_CALL_NAMES);
+  }
+
+  return {
+    submitDraft(draft) {
+      if (!context) return;
+      clearAttemptFailure();
+      void runAttemptTask("submit", () => submitOrder(context, draft)).then(refreshAfterFailure);
+    },
+    retryAttempt(attempt) {
+      if (!context) return;
+      void runAttemptTask("resolve", () => resolveAttempt(context, attempt)).then(
+        refreshAfterFailure,
+      );
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import { useConnectivity } from "@/providers";
+import { showToast } from "@/ui";
+import { focusManager } from "@tanstack/react-query";
+import { usePathname } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+import { runAttemptTask } from "../attempt/attemptTask";
+import {
+  resolveAttempt,
+  type AttemptContext,
+  type AttemptOutcome,
+} from "../attempt/orderAttemptFlow";
+import { loadOrderAttempt } from "../attempt/orderAttemptStore";
+import { useAttemptContext } from "./useAttemptContext";
+
+/** Returns null when there is nothing new to report. */
+async function resolveStoredAttempt(
+  context: AttemptContext,
+  isOnline: boolean,
+): Promise<AttemptOutcome | null> {
+  const attempt = await loadOrderAttempt(context.userId);
+  if (!attempt || !isOnline) return null;
+
+  const outcome = resolveAttempt({ ...context, paymentBrowser: null }, attempt);
+  if (attempt.phase !== "unpaid") return outcome;
+  // The failure of an `unpaid` attempt was already reported. It is checked for a late authorisation.
+  await Promise.allSettled([outcome]);
+  return null;
+}
+
+/** Finishes an interrupted order at start, on reconnection and on return to the app. Mount it once. */
+export function usePendingOrderRecovery(): void {
+  const context = useAttemptContext();
+  const isCheckoutOpen = usePathname() === "/checkout";
+  const isOnline = useConnectivity() === "online";
+  const userId = context?.userId;
+
+  const recoverAttempt = useEffectEvent(async () => {
+    if (!context || !focusManager.isFocused()) return;
+    const failureMessage = await runAttemptTask("resolve", () =>
+      resolveStoredAttempt(context, isOnline),
+    );
+    // Checkout displays the failure itself.
+    if (failureMessage && !isCheckoutOpen) showToast(failureMessage);
+  });
+
+  useEffect(() => {
+    void recoverAttempt();
+    return focusManager.subscribe(() => void recoverAttempt());
+  }, [userId, isOnline]);
+}
