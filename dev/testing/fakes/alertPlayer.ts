@@ -1,5 +1,8 @@
-import type { AlertPlayer } from "@/services/alertPlayer";
+import type { AlertPlayer, AlertSound } from "@/services/alertPlayer";
 
-export function createFakeAlertPlayer(): AlertPlayer {
-  return {};
+export type FakeAlertPlayer = AlertPlayer & { playedSounds: AlertSound[] };
+
+export function createFakeAlertPlayer(): FakeAlertPlayer {
+  const playedSounds: AlertSound[] = [];
+  return { playedSounds, playSound: async (sound) => void playedSounds.push(sound) };
 }

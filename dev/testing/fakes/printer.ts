@@ -1,5 +1,8 @@
 import type { Printer } from "@/services/printer";
 
-export function createFakePrinter(): Printer {
-  return {};
+export type FakePrinter = Printer & { printedDocuments: string[] };
+
+export function createFakePrinter(): FakePrinter {
+  const printedDocuments: string[] = [];
+  return { printedDocuments, printHtml: async (html) => void printedDocuments.push(html) };
 }

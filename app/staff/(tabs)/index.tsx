@@ -1,0 +1,1 @@
+export { StaffOrdersScreen as default } from "@/features/staff-orders";

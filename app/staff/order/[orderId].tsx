@@ -1,0 +1,1 @@
+export { StaffOrderDetailScreen as default } from "@/features/staff-orders";

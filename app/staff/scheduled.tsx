@@ -1,0 +1,1 @@
+export { ScheduledOrdersScreen as default } from "@/features/staff-orders";

@@ -1,0 +1,47 @@
+import { formatAllergens } from "@/domain/allergens";
+import { formatPence } from "@/domain/money";
+import type { Order } from "@/domain/orders";
+import { formatRelativeTime } from "@/domain/schedule";
+import { capitaliseFirstLetter } from "@/domain/text";
+import { Badge } from "@/ui";
+import Banknote from "lucide-react-native/icons/banknote";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import ShieldAlert from "lucide-react-native/icons/shield-alert";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { getStaffStatusLabel } from "../../orderDisplay";
+
+function PaymentBadge({ order }: { order: Order }): ReactNode {
+  const total = formatPence(order.totalPence);
+  if (order.refundedPence > 0)
+    return <Badge label={`Refunded ${formatPence(order.refundedPence)}`} />;
+  if (order.paymentStatus === "paid") return <Badge tone="success" label="Paid" />;
+  if (order.paymentStatus === "cash_due") {
+    return <Badge tone="warning" icon={Banknote} label={`Cash due ${total}`} />;
+  }
+  return <Badge label={`${capitaliseFirstLetter(order.paymentMethod)} ${total}`} />;
+}
+
+type Props = { order: Order; now: Date; timezone: string };
+
+export function OrderBadges({ order, now, timezone }: Props): ReactNode {
+  const { allergies, scheduledFor, status } = order;
+  // These statuses share a column with another.
+  const showsStatus = status === "preparing" || status === "completed";
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {allergies.length > 0 && (
+        <Badge tone="danger" icon={ShieldAlert} label={`Allergy: ${formatAllergens(allergies)}`} />
+      )}
+      {showsStatus && <Badge tone="info" label={getStaffStatusLabel(order)} />}
+      {scheduledFor !== null && (
+        <Badge
+          tone="warning"
+          icon={CalendarClock}
+          label={`Scheduled · ${formatRelativeTime(scheduledFor, now, timezone)}`}
+        />
+      )}
+      <PaymentBadge order={order} />
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import { describeOrderTiming } from "@/domain/board";
+import type { Order } from "@/domain/orders";
+import { FULFILMENT_DISPLAY } from "@/features/shop";
+import { Icon, MOTION_DURATION_MS, Text, TONES } from "@/ui";
+import { clsx } from "clsx";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
+import { openOrder } from "../../navigation";
+import { getOrderTone } from "../../orderDisplay";
+import { NextStepButton } from "../NextStepButton";
+import { OrderBadges } from "./OrderBadges";
+import { OrderCardLines } from "./OrderCardLines";
+import { QuickAcceptButton } from "./QuickAcceptButton";
+
+type Props = { order: Order; now: Date; timezone: string };
+
+function CardHeader({ order, now, timezone }: Props): ReactNode {
+  const { color, backgroundClass } = TONES[getOrderTone(order, now)];
+  const fulfilment = FULFILMENT_DISPLAY[order.fulfilment];
+  return (
+    <View
+      className={clsx(
+        "flex-row flex-wrap items-center justify-between gap-x-2 px-3 py-2",
+        backgroundClass,
+      )}
+    >
+      <View className="shrink flex-row flex-wrap items-center gap-x-1.5">
+        <Text variant="heading" color={color}>
+          {order.number}
+        </Text>
+        <Icon icon={fulfilment.icon} size={17} color={color} />
+        <Text variant="smallStrong" color={color}>
+          {fulfilment.label}
+        </Text>
+      </View>
+      <Text variant="smallStrong" color={color}>
+        {describeOrderTiming(order, now, timezone)}
+      </Text>
+    </View>
+  );
+}
+
+export function OrderCard({ order, now, timezone }: Props): ReactNode {
+  return (
+    <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)}>
+      <View
+        role="group"
+        aria-label={`Order ${order.number}`}
+        className="mb-3 overflow-hidden rounded-card border border-border bg-surface"
+      >
+        <Pressable role="button" onPress={() => openOrder(order)} className="active:opacity-70">
+          <CardHeader order={order} now={now} timezone={timezone} />
+          <View className="gap-2 px-3 py-2.5">
+            <OrderCardLines order={order} />
+            <OrderBadges order={order} now={now} timezone={timezone} />
+          </View>
+        </Pressable>
+        <View className="px-3 pb-3">
+          {order.status === "placed" ? (
+            <QuickAcceptButton order={order} now={now} timezone={timezone} />
+          ) : (
+            <NextStepButton order={order} variant="secondary" />
+          )}
+        </View>
+      </View>
+    </Animated.View>
+  );
+}

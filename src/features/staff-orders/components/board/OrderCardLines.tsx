@@ -1,0 +1,48 @@
+import { listKitchenOptionLabels, type Order, type OrderLine } from "@/domain/orders";
+import { Text } from "@/ui";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { getCustomerName } from "../../orderDisplay";
+
+const MAX_LINE_COUNT = 6;
+
+function CardLine({ line }: { line: OrderLine }): ReactNode {
+  const options = listKitchenOptionLabels(line).join(", ");
+  return (
+    <View>
+      <Text>{`${line.quantity} × ${line.nameSnapshot}`}</Text>
+      {options !== "" && (
+        <Text variant="small" color="muted" numberOfLines={3}>
+          {options}
+        </Text>
+      )}
+      {line.note !== "" && <Text variant="smallStrong" color="warning">{`“${line.note}”`}</Text>}
+    </View>
+  );
+}
+
+/** The customer's name, with the lines or, once a delivery has left the shop, its address. */
+export function OrderCardLines({ order }: { order: Order }): ReactNode {
+  const { addressSnapshot, status } = order;
+  const hasLeftShop = status === "out_for_delivery" || status === "completed";
+  const address = hasLeftShop ? addressSnapshot : null;
+  const lines = address ? [] : order.lines;
+  const hiddenLines = lines.slice(MAX_LINE_COUNT);
+  const hasHiddenNote = hiddenLines.some(({ note }) => note !== "");
+  return (
+    <View>
+      <Text variant="bodyStrong" numberOfLines={2}>
+        {getCustomerName(order)}
+      </Text>
+      {address && <Text>{`${address.line1}, ${address.postcode}`}</Text>}
+      {lines.slice(0, MAX_LINE_COUNT).map((line, index) => (
+        <CardLine key={index} line={line} />
+      ))}
+      {hiddenLines.length > 0 && (
+        <Text variant="smallStrong" color="muted">
+          {`+ ${hiddenLines.length} more${hasHiddenNote ? ", with notes" : ""}`}
+        </Text>
+      )}
+    </View>
+  );
+}

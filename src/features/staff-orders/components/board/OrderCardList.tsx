@@ -1,0 +1,32 @@
+import type { Order } from "@/domain/orders";
+import { useShopSettings } from "@/features/shop";
+import { usePullToRefresh } from "@/ui";
+import { FlashList } from "@shopify/flash-list";
+import { useQueryClient } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { refreshBoard } from "../../orderQueries";
+import { OrderCard } from "./OrderCard";
+
+type Props = { orders: Order[]; now: Date; horizontalPadding?: number; bottomPadding?: number };
+
+export function OrderCardList({
+  orders,
+  now,
+  horizontalPadding = 16,
+  bottomPadding = 0,
+}: Props): ReactNode {
+  const { timezone } = useShopSettings();
+  const queryClient = useQueryClient();
+  const refreshProps = usePullToRefresh(() => refreshBoard(queryClient));
+  return (
+    <FlashList
+      data={orders}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <OrderCard order={item} now={now} timezone={timezone} />}
+      // By default an order that sorts first would be inserted above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: horizontalPadding, paddingBottom: bottomPadding }}
+      {...refreshProps}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { describeOrderTiming, describeTermination, isCookingDeferred } from "@/domain/board";
+import { getCookingDueAt, isOrderInProgress, isOrderTerminated, type Order } from "@/domain/orders";
+import { formatRelativeTime, formatShopTime } from "@/domain/schedule";
+import { useNow, useShopSettings } from "@/features/shop";
+import { Notice, Text, TONES, useAnnouncement } from "@/ui";
+import { clsx } from "clsx";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { getOrderTone, getStaffStatusLabel } from "../../orderDisplay";
+
+export function StatusNotice({ order }: { order: Order }): ReactNode {
+  const now = useNow();
+  const { timezone } = useShopSettings();
+  const { color, backgroundClass } = TONES[getOrderTone(order, now)];
+  const statusLabel = getStaffStatusLabel(order);
+  useAnnouncement(`Order ${order.number}: ${statusLabel}`);
+  return (
+    <View className={clsx("gap-0.5 rounded-card px-3.5 py-3", backgroundClass)}>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text role="heading" variant="subheading" color={color}>
+          {statusLabel}
+        </Text>
+        <Text variant="smallStrong" color={color}>
+          {describeOrderTiming(order, now, timezone)}
+        </Text>
+      </View>
+      {isOrderTerminated(order) && (
+        <Text variant="small" color={color}>
+          {describeTermination(order)}
+        </Text>
+      )}
+      {order.rejectReason ? (
+        <Text variant="small" color={color}>{`“${order.rejectReason}”`}</Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** Renders nothing unless the order is scheduled and in progress. */
+export function ScheduleNotice({ order }: { order: Order }): ReactNode {
+  const now = useNow();
+  const { timezone } = useShopSettings();
+  const cookingDueAt = getCookingDueAt(order);
+  if (!order.scheduledFor || !cookingDueAt || !isOrderInProgress(order)) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon={CalendarClock}
+      title={`Scheduled ${order.fulfilment}: ${formatRelativeTime(order.scheduledFor, now, timezone)}.`}
+      message={
+        isCookingDeferred(order, now)
+          ? `Start cooking at ${formatShopTime(cookingDueAt, timezone)}.`
+          : ""
+      }
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { apiContract } from "@/domain/api";
+import { formatPence } from "@/domain/money";
+import { findRefundRefusal, getRefundablePence, type Order } from "@/domain/orders";
+import { Button, ErrorNotice, FormNumberField, Sheet, showToast, Text } from "@/ui";
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { useOrderMutation } from "../../hooks/useOrderMutation";
+import { submitRefund } from "../../submitRefund";
+
+const refundFormSchema = apiContract.refundOrder.input.pick({ amountPence: true });
+
+export function RefundSheet({ order, onClose }: { order: Order; onClose(): void }): ReactNode {
+  const { control, handleSubmit, setError } = useForm({ resolver: zodResolver(refundFormSchema) });
+  const enteredPence = useWatch({ control, name: "amountPence" });
+  const { applyChange, isPending, error } = useOrderMutation(order, {
+    onSuccess({ number, refundedPence }) {
+      showToast(`Order ${number}: ${formatPence(refundedPence)} refunded in total`);
+      onClose();
+    },
+  });
+
+  const submitForm = handleSubmit(({ amountPence }) => {
+    const refusal = findRefundRefusal(order, amountPence);
+    if (refusal) setError("amountPence", { message: refusal.message });
+    else applyChange((api) => submitRefund(api, order.id, amountPence));
+  });
+
+  const earlierRefunds =
+    order.refundedPence > 0
+      ? ` ${formatPence(order.refundedPence)} has already been refunded.`
+      : "";
+  return (
+    <Sheet title={`Refund order ${order.number}`} onClose={onClose}>
+      <Text color="muted">
+        {order.paymentMethod === "cash"
+          ? "Hand the money back in cash, and we'll record it. This can't be undone."
+          : "The money goes back to the customer's card. This can't be undone."}
+      </Text>
+      <FormNumberField
+        control={control}
+        name="amountPence"
+        format="pounds"
+        label="Amount to refund"
+        hint={`Up to ${formatPence(getRefundablePence(order))}.${earlierRefunds}`}
+      />
+      <ErrorNotice error={error} />
+      <Button
+        variant="dangerSolid"
+        label={enteredPence > 0 ? `Refund ${formatPence(enteredPence)}` : "Refund"}
+        isLoading={isPending}
+        onPress={submitForm}
+      />
+    </Sheet>
+  );
+}

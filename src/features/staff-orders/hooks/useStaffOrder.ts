@@ -1,0 +1,21 @@
+import { selectLatestRevision } from "@/domain/board";
+import type { Order } from "@/domain/orders";
+import { useApiQuery } from "@/providers";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useBoardQuery } from "./useBoardQuery";
+
+type StaffOrderQuery = Pick<UseQueryResult<Order>, "data" | "error" | "refetch">;
+
+/** A live order is available at once and follows the board's polls. */
+export function useStaffOrder(orderId: string): StaffOrderQuery {
+  const boardOrder = useBoardQuery().data?.find(({ id }) => id === orderId);
+  const { data, error, refetch } = useApiQuery(
+    "getStaffOrder",
+    { orderId },
+    {
+      structuralSharing: (previous, next) =>
+        selectLatestRevision(previous as Order | undefined, next as Order),
+    },
+  );
+  return { data: data ? selectLatestRevision(boardOrder, data) : boardOrder, error, refetch };
+}
