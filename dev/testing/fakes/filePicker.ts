@@ -1,5 +1,11 @@
 import type { FilePicker } from "@/services/filePicker";
 
-export function createFakeFilePicker(): FilePicker {
-  return {};
+/** Picks a file that holds `text`. Without `text`, the user cancels. */
+export function createFakeFilePicker(text?: string): FilePicker {
+  return {
+    async pickCsvFile() {
+      if (text === undefined) return null;
+      return { name: "menu.csv", byteCount: Buffer.byteLength(text), readText: async () => text };
+    },
+  };
 }

@@ -1,5 +1,7 @@
-import type { PhotoPicker } from "@/services/photoPicker";
+import type { PhotoPicker, PhotoPickerResult } from "@/services/photoPicker";
 
-export function createFakePhotoPicker(): PhotoPicker {
-  return {};
+export function createFakePhotoPicker(
+  result: PhotoPickerResult = { status: "cancelled" },
+): PhotoPicker {
+  return { pickPhoto: async () => result };
 }

@@ -1,0 +1,1 @@
+export { StaffMenuScreen as default } from "@/features/staff-menu";

@@ -1,0 +1,1 @@
+export { DealEditorScreen as default } from "@/features/staff-menu";

@@ -1,0 +1,1 @@
+export { MenuItemEditorScreen as default } from "@/features/staff-menu";

@@ -1,0 +1,1 @@
+export { SortOrderScreen as default } from "@/features/staff-menu";

@@ -1,0 +1,5 @@
+import { useSession } from "@/stores";
+
+export function useIsManager(): boolean {
+  return useSession()?.role === "manager";
+}

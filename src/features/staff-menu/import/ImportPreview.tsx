@@ -1,0 +1,102 @@
+import type { Category } from "@/domain/menu";
+import { findMenuLimitRefusal } from "@/domain/menu-editing";
+import { countOutcomes, planMenuImport } from "@/domain/menu-import";
+import { formatCount } from "@/domain/text";
+import { useApiMutation } from "@/providers";
+import {
+  Badge,
+  Button,
+  Card,
+  ErrorNotice,
+  FieldError,
+  Icon,
+  navigateBack,
+  playSuccessHaptic,
+  showToast,
+  Text,
+  TextButton,
+} from "@/ui";
+import { randomUUID } from "expo-crypto";
+import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { ListFooter } from "../components/ListFooter";
+import { OfflineEditBanner } from "../components/OfflineEditBanner";
+import { MENU_CALL_NAMES } from "../hooks/useStaffMenu";
+import { STAFF_MENU_HREF } from "../navigation";
+import { PreviewList } from "./PreviewList";
+import type { MenuFile } from "./useMenuFile";
+
+function describeImport(changeCount: number, invalidRowCount: number): string {
+  if (invalidRowCount === 0) {
+    return changeCount > 0
+      ? "Nothing is saved until you import."
+      : "The menu already matches this file.";
+  }
+  return changeCount > 0
+    ? `The ${formatCount(invalidRowCount, "row")} to fix will be left out.`
+    : "Fix the rows above, then choose the file again.";
+}
+
+type Props = { menuFile: MenuFile; categories: Category[]; onPickFile(): void };
+
+export function ImportPreview({ menuFile, categories, onPickFile }: Props): ReactNode {
+  const { name: fileName, rows, invalidRows } = menuFile;
+  // Read once: against the menu that the import itself produces, every row would be unchanged.
+  const [initialCategories] = useState(categories);
+  const plan = planMenuImport(initialCategories, rows, randomUUID);
+  const { mutate, isPending, error } = useApiMutation("importMenu", {
+    invalidates: MENU_CALL_NAMES,
+  });
+  const limitRefusal = findMenuLimitRefusal(plan.categories);
+  const { created, updated, unchanged } = countOutcomes(plan.outcomes);
+  const changeCount = created + updated;
+  const changeCountText = formatCount(changeCount, "dish", "dishes");
+
+  function finishImport(): void {
+    playSuccessHaptic();
+    showToast(`${changeCountText} imported`);
+    navigateBack(STAFF_MENU_HREF);
+  }
+
+  const summary = (
+    <Card className="mt-1 gap-1">
+      <View className="-mt-2 flex-row items-center gap-2.5">
+        <Icon icon={FileSpreadsheet} size={22} />
+        <Text variant="bodyStrong" numberOfLines={1} className="flex-1">
+          {fileName}
+        </Text>
+        <TextButton label="Change file" onPress={onPickFile} />
+      </View>
+      <View className="flex-row flex-wrap gap-1.5">
+        {invalidRows.length > 0 && <Badge tone="danger" label={`${invalidRows.length} to fix`} />}
+        {updated > 0 && <Badge tone="info" label={`${updated} changed`} />}
+        {created > 0 && <Badge tone="success" label={`${created} new`} />}
+        {unchanged > 0 && <Badge label={`${unchanged} up to date`} />}
+      </View>
+    </Card>
+  );
+
+  return (
+    <>
+      <OfflineEditBanner className="mx-4 mb-2" />
+      <PreviewList header={summary} invalidRows={invalidRows} outcomes={plan.outcomes} />
+      <ListFooter>
+        <ErrorNotice error={error} />
+        {limitRefusal ? (
+          <FieldError message={limitRefusal.message} />
+        ) : (
+          <Text variant="small" color="muted" className="text-center">
+            {describeImport(changeCount, invalidRows.length)}
+          </Text>
+        )}
+        <Button
+          label={changeCount > 0 ? `Import ${changeCountText}` : "Nothing to import"}
+          disabled={changeCount === 0 || limitRefusal !== null}
+          isLoading={isPending}
+          onPress={() => mutate({ rows }, { onSuccess: finishImport })}
+        />
+      </ListFooter>
+    </>
+  );
+}
