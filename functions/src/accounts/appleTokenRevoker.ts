@@ -12,7 +12,7 @@ export type AppleTokenRevoker = { revokeToken(revocation: AppleRevocation): Prom
 
 export type AppleRevokerConfig = { firebaseApiKey: string; iosBundleId: string };
 
-/** The Admin SDK has no revocation method, so this sends the request that Firebase's iOS SDK sends. */
+/** The Admin SDK has no revocation method, so this calls the endpoint that the iOS SDK uses. */
 export function createAppleTokenRevoker(
   { firebaseApiKey, iosBundleId }: AppleRevokerConfig,
   baseUrl = IDENTITY_TOOLKIT_URL,

@@ -1,1 +1,2 @@
+export { deleteAccount } from "./deleteAccount";
 export { getProfile, updateProfile } from "./profile";

@@ -2,7 +2,7 @@ import { getRoleFromClaims, profileSchema, type Profile } from "@/domain/account
 import { ApiError } from "@/domain/api";
 import type { DocumentReference, Firestore, Transaction } from "firebase-admin/firestore";
 import type { Dependencies } from "../dependencies";
-import { readDocument } from "../documents";
+import { readDocument, readDocuments } from "../documents";
 
 const ACCOUNT_DELETED_MESSAGE = "This account has been deleted.";
 
@@ -60,4 +60,18 @@ export async function requireActiveProfile(
     throw new ApiError("account_deleted", ACCOUNT_DELETED_MESSAGE);
   }
   return profile;
+}
+
+/** Reads within `transaction`, so that two managers cannot each leave while counting on the other. */
+export async function hasOtherManager(
+  firestore: Firestore,
+  userId: string,
+  transaction: Transaction,
+): Promise<boolean> {
+  const managers = await readDocuments(
+    firestore.collection("profiles").where("role", "==", "manager"),
+    profileSchema,
+    transaction,
+  );
+  return managers.some(({ id, deletionRequestedAt }) => id !== userId && !deletionRequestedAt);
 }

@@ -1,1 +1,2 @@
-export {};
+export { requestCode } from "./requestCode";
+export { verifyCode } from "./verifyCode";

@@ -1,4 +1,5 @@
 export * from "./contact";
 export * from "./profile";
+export * from "./profileDetails";
 export * from "./roles";
 export * from "./signInCode";

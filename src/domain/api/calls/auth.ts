@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { emailSchema } from "../../accounts";
+import { emailSchema, signInCodeSchema } from "../../accounts";
 import type { CallDefinitions } from "../callDefinition";
 
 export const authCalls = {
@@ -10,10 +10,7 @@ export const authCalls = {
   },
   verifyCode: {
     role: "public",
-    input: z.object({
-      email: emailSchema,
-      code: z.string().regex(/^\d{6}$/, "Enter the six digits."),
-    }),
+    input: z.object({ email: emailSchema, code: signInCodeSchema }),
     output: z.object({ customToken: z.string() }),
   },
 } satisfies CallDefinitions;
