@@ -1,11 +1,17 @@
 import { getRoleFromClaims, type Role } from "@/domain/accounts";
+import { ApiError } from "@/domain/api";
 import {
+  AuthErrorCodes,
+  OAuthProvider,
   onIdTokenChanged,
+  signInWithCredential,
   signInWithCustomToken,
   signOut,
   type Auth,
+  type AuthError,
   type User,
 } from "firebase/auth";
+import type { AppleCredential } from "./appleSignIn";
 
 export type Session = { userId: string; email: string | null; role: Role };
 
@@ -14,6 +20,7 @@ export type Authentication = {
   subscribeToSession(listener: (session: Session | null) => void): () => void;
   getIdToken(forceRefresh: boolean): Promise<string | null>;
   signInWithCustomToken(customToken: string): Promise<void>;
+  signInWithApple(credential: AppleCredential): Promise<void>;
   signOut(): Promise<void>;
 };
 
@@ -21,6 +28,18 @@ async function createSession(user: User): Promise<Session> {
   // Rejects when the token has expired offline. The listener runs again after the next refresh.
   const token = await user.getIdTokenResult().catch(() => null);
   return { userId: user.uid, email: user.email, role: getRoleFromClaims(token?.claims) };
+}
+
+/** Gives the failures that a user can act on a message of their own. */
+function throwSignInError(error: AuthError): never {
+  switch (error.code) {
+    case AuthErrorCodes.NETWORK_REQUEST_FAILED:
+      throw new ApiError("unreachable", "We couldn't sign you in. Check your connection.");
+    case AuthErrorCodes.USER_DISABLED:
+      throw new ApiError("permission_denied", "This account is suspended. Please call the shop.");
+    default:
+      throw error;
+  }
 }
 
 export function createFirebaseAuthentication(auth: Auth): Authentication {
@@ -35,7 +54,11 @@ export function createFirebaseAuthentication(auth: Auth): Authentication {
       return auth.currentUser?.getIdToken(forceRefresh) ?? null;
     },
     async signInWithCustomToken(customToken) {
-      await signInWithCustomToken(auth, customToken);
+      await signInWithCustomToken(auth, customToken).catch(throwSignInError);
+    },
+    async signInWithApple({ identityToken: idToken, rawNonce }) {
+      const credential = new OAuthProvider("apple.com").credential({ idToken, rawNonce });
+      await signInWithCredential(auth, credential).catch(throwSignInError);
     },
     signOut: () => signOut(auth),
   };

@@ -18,6 +18,7 @@ export function createFakeAuthentication(role: Role | null): Authentication {
     },
     getIdToken: async () => (store.getState().session ? "fake-id-token" : null),
     signInWithCustomToken: async () => store.setState({ session: buildSession("customer") }),
+    signInWithApple: async () => store.setState({ session: buildSession("customer") }),
     signOut: async () => store.setState({ session: null }),
   };
 }

@@ -3,6 +3,7 @@ import { invalidateCalls, useServices } from "@/providers";
 import { useSessionStore } from "@/stores";
 import { useQueryClient, type Query } from "@tanstack/react-query";
 import { useEffect } from "react";
+import { useAccountSync } from "./useAccountSync";
 
 function isAccountQuery({ queryKey }: Query): boolean {
   const definition = apiContract[queryKey[0] as CallName];
@@ -13,6 +14,7 @@ function isAccountQuery({ queryKey }: Query): boolean {
 export function useSessionSync(): void {
   const { authentication } = useServices();
   const queryClient = useQueryClient();
+  useAccountSync();
 
   useEffect(
     () =>

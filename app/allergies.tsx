@@ -1,0 +1,1 @@
+export { SavedAllergiesScreen as default } from "@/features/account";

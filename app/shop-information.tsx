@@ -1,0 +1,1 @@
+export { ShopInformationScreen as default } from "@/features/account";

@@ -1,0 +1,37 @@
+import { useServices } from "@/providers";
+import { Button, Divider, ErrorNotice, Text } from "@/ui";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { AppleSignInMutation } from "../hooks/useAppleSignIn";
+
+/** Renders nothing on a device without Sign in with Apple. */
+export function AppleSignInOption({ mutation }: { mutation: AppleSignInMutation }): ReactNode {
+  const { isAvailable, SignInButton } = useServices().appleSignIn;
+  if (!isAvailable) return null;
+  return (
+    <>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Divider />
+        </View>
+        <Text variant="small" color="muted">
+          or
+        </Text>
+        <View className="flex-1">
+          <Divider />
+        </View>
+      </View>
+      {mutation.isPending ? (
+        <Button
+          variant="secondary"
+          label="Signing in with Apple"
+          isLoading
+          onPress={mutation.mutate}
+        />
+      ) : (
+        <SignInButton onPress={mutation.mutate} />
+      )}
+      <ErrorNotice error={mutation.error} />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { ApiError } from "@/domain/api";
+import { LIMITS } from "@/domain/limits";
+import { invalidateCalls, useServices } from "@/providers";
+import { reportError } from "@/services/reportError";
+import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
+
+export type AppleSignInMutation = UseMutationResult<void, Error, void>;
+
+/** The mutation also succeeds when the user cancels Apple's prompt. */
+export function useAppleSignIn(): AppleSignInMutation {
+  const { api, appleSignIn, authentication } = useServices();
+  const queryClient = useQueryClient();
+
+  async function saveNameIfMissing(fullName: string): Promise<void> {
+    const profile = await api.call("getProfile", {});
+    if (profile.name !== "") return;
+    await api.call("updateProfile", { name: fullName.slice(0, LIMITS.nameLength) });
+    await invalidateCalls(queryClient, ["getProfile"]);
+  }
+
+  return useMutation({
+    async mutationFn() {
+      const credential = await appleSignIn.requestCredential();
+      if (!credential) return;
+      await authentication.signInWithApple(credential);
+      if (credential.fullName) await saveNameIfMissing(credential.fullName);
+    },
+    onError(error) {
+      if (!(error instanceof ApiError)) void reportError(api, error, "exception");
+    },
+  });
+}

@@ -1,5 +1,0 @@
-export type AppleSignIn = object;
-
-export function createAppleSignIn(): AppleSignIn {
-  return {};
-}
