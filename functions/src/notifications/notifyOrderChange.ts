@@ -1,5 +1,6 @@
 import { profileSchema, type Profile } from "@/domain/accounts";
 import type { Order } from "@/domain/orders";
+import { TEAM_ROLES } from "@/domain/settings";
 import * as logger from "firebase-functions/logger";
 import pTimeout from "p-timeout";
 import { getProfileReference } from "../accounts/profileStore";
@@ -50,7 +51,7 @@ async function pushToStaff(dependencies: Dependencies, change: OrderChange): Pro
   if (!text) return;
   const message: PushMessage = { ...text, target: { audience: "staff", orderId: change.order.id } };
   const profiles = await readDocuments(
-    dependencies.firestore.collection("profiles").where("role", "in", ["staff", "manager"]),
+    dependencies.firestore.collection("profiles").where("role", "in", TEAM_ROLES),
     profileSchema,
   );
   await Promise.all(profiles.map((profile) => pushIfEnabled(dependencies, profile, message)));

@@ -1,0 +1,47 @@
+import { buildOrderLine, buildSettings, TEST_NOW } from "../../../dev/testing/builders";
+import { buildOrderAtStatus, DELIVERY_FIELDS } from "../../../dev/testing/trackedOrders";
+import { createReceiptMail } from "./receiptMail";
+
+function buildMail(orderOverrides, settings = buildSettings()) {
+  const order = buildOrderAtStatus("accepted", { ...DELIVERY_FIELDS, ...orderOverrides });
+  return createReceiptMail({ previousOrder: null, order, settings, now: TEST_NOW });
+}
+
+describe.each(["text", "html"])("the %s part", (partName) => {
+  const lines = [buildOrderLine({ allergens: { contains: ["soya"], isComplete: true } })];
+  const content = buildMail({ lines, allergies: ["peanuts"], totalPence: 1100 })[partName];
+
+  test.each([
+    "Order 142",
+    "Arriving around 19:37",
+    "14 Mill Lane, LW1 2AB",
+    "1 × Chicken Chow Mein",
+    "Contains soya",
+    "peanuts",
+    "£11.00",
+    "Cash on delivery",
+    "07700 900100",
+  ])("contains %s", (expectedText) => {
+    expect(content).toContain(expectedText);
+  });
+});
+
+test("escapes every field that a user types", () => {
+  const markup = "<img src=x>";
+
+  const { html } = buildMail(
+    {
+      contactName: markup,
+      dealTitle: markup,
+      discountPence: 100,
+      addressSnapshot: { ...DELIVERY_FIELDS.addressSnapshot, line1: markup },
+      lines: [
+        buildOrderLine({ nameSnapshot: markup, note: markup, optionsSnapshot: [{ name: markup }] }),
+      ],
+    },
+    buildSettings({ addressLine: markup }),
+  );
+
+  expect(html).not.toContain("<img");
+  expect(html.match(/&lt;img src=x&gt;/g)).toHaveLength(7);
+});
