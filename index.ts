@@ -1,4 +1,7 @@
 import { registerApp } from "@/registerApp";
 import { createProductionServices } from "@/services/productionServices";
+import { reportUncaughtErrors } from "@/services/reportError";
 
-registerApp(createProductionServices());
+const services = createProductionServices();
+reportUncaughtErrors(services.api);
+registerApp(services);

@@ -17,6 +17,8 @@ module.exports = {
     // Replaces Tailwind's palette, so that components can use only the tokens.
     colors: {
       transparent: "transparent",
+      // Tailwind's base styles colour placeholders with this entry.
+      gray: { 400: "var(--color-muted)" },
       ...mapEntries(tokens.colors.light, ([name]) => [name, `var(--color-${name})`]),
     },
     extend: {

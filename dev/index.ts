@@ -12,9 +12,13 @@ import { createDevNetworkMonitor } from "./services/networkMonitor";
 import { createDevPaymentBrowser } from "./services/paymentBrowser";
 import { createDevPrinter } from "./services/printer";
 import { createDevPushNotifications } from "./services/pushNotifications";
+import { reportDevUncaughtErrors } from "./services/reportError";
+
+const backendServices = createDevBackendServices();
+reportDevUncaughtErrors(backendServices.api);
 
 registerApp({
-  ...createDevBackendServices(),
+  ...backendServices,
   alertPlayer: createDevAlertPlayer(),
   appleSignIn: createDevAppleSignIn(),
   dateTimePickers: createDevDateTimePickers(),

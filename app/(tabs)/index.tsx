@@ -1,1 +1,1 @@
-export { CardListSkeleton as default } from "@/ui";
+export { HomeScreen as default } from "@/features/home";

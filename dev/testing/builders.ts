@@ -4,9 +4,8 @@ import type { Deal } from "@/domain/deals";
 import type { Category, MenuItem, Option, OptionGroup } from "@/domain/menu";
 import type { Order, OrderLine } from "@/domain/orders";
 import {
+  createDailyHours,
   DEFAULT_SHOP_SETTINGS,
-  WEEKDAYS,
-  weeklyHoursSchema,
   type OpeningInterval,
   type ShopSettings,
   type WeeklyHours,
@@ -18,9 +17,7 @@ import { DEMO_SHOP_LOCATION } from "../demo-town/shopLocation";
 export const TEST_NOW = new Date("2027-01-15T19:00:00.000Z");
 
 export function buildDailyHours(...intervals: OpeningInterval[]): WeeklyHours {
-  return weeklyHoursSchema.parse(
-    Object.fromEntries(WEEKDAYS.map((weekday) => [weekday, intervals])),
-  );
+  return createDailyHours(intervals);
 }
 
 export function buildSettings(overrides: Partial<ShopSettings> = {}): ShopSettings {

@@ -1,3 +1,4 @@
+import { useQuoteBaselineRecording } from "@/features/basket";
 import { usePendingOrderRecovery } from "@/features/checkout";
 import { useNotificationHandling } from "@/features/notifications";
 import { useColors } from "@/ui";
@@ -7,6 +8,7 @@ import type { ReactNode } from "react";
 export function RootNavigator(): ReactNode {
   useNotificationHandling();
   usePendingOrderRecovery();
+  useQuoteBaselineRecording();
   const { background } = useColors();
 
   // No screen is a native modal: on iOS it would cover the sheets and toasts.
