@@ -1,6 +1,11 @@
 import { orderSchema, type Order } from "@/domain/orders";
 import { salesSummarySchema, type SalesSummary } from "@/domain/reports";
-import type { CollectionReference, Firestore, Query, Transaction } from "firebase-admin/firestore";
+import type {
+  CollectionReference,
+  Firestore,
+  Query,
+  QuerySnapshot,
+} from "firebase-admin/firestore";
 import { readDocuments } from "../documents";
 import { getOrderCollection } from "../orders/orderStore";
 
@@ -11,7 +16,7 @@ export function getSummaryCollection(firestore: Firestore): CollectionReference 
   return firestore.collection("salesSummaries");
 }
 
-function createRangeQuery(
+function queryDateRange(
   collection: CollectionReference,
   { firstDate, lastDate }: DateRange,
 ): Query {
@@ -22,24 +27,20 @@ function createRangeQuery(
 }
 
 export function readSummaries(firestore: Firestore, range: DateRange): Promise<SalesSummary[]> {
-  return readDocuments(
-    createRangeQuery(getSummaryCollection(firestore), range),
-    salesSummarySchema,
-  );
+  return readDocuments(queryDateRange(getSummaryCollection(firestore), range), salesSummarySchema);
 }
 
 /** Omits card orders that were never authorised, which staff never saw. */
-export async function readPlacedOrders(
-  firestore: Firestore,
-  range: DateRange,
-  transaction?: Transaction,
-): Promise<Order[]> {
-  const query = createRangeQuery(getOrderCollection(firestore), range);
-  const orders = await readDocuments(query, orderSchema, transaction);
-  return orders
+export function parsePlacedOrders({ docs }: QuerySnapshot): Order[] {
+  return docs
+    .map((document) => orderSchema.parse(document.data()))
     .filter(({ placedAt }) => placedAt !== null)
     .sort(
       (first, second) =>
         first.tradingDate.localeCompare(second.tradingDate) || first.number - second.number,
     );
+}
+
+export async function readPlacedOrders(firestore: Firestore, range: DateRange): Promise<Order[]> {
+  return parsePlacedOrders(await queryDateRange(getOrderCollection(firestore), range).get());
 }

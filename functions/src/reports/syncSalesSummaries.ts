@@ -1,33 +1,34 @@
 import { orderSchema } from "@/domain/orders";
 import { summariseSales } from "@/domain/reports";
 import { getTradingDate } from "@/domain/schedule";
-import type { Firestore, Query } from "firebase-admin/firestore";
+import type { Firestore } from "firebase-admin/firestore";
+import pRetry from "p-retry";
 import type { Dependencies } from "../dependencies";
 import { readDocuments } from "../documents";
 import { getOrderCollection } from "../orders/orderStore";
 import { readSettings } from "../settings/settingsStore";
 import { rebuildPopularItems } from "./popularItems";
-import { getSummaryCollection, readPlacedOrders } from "./salesStore";
+import { getSummaryCollection, parsePlacedOrders } from "./salesStore";
 
-function createUnsyncedOrderQuery(firestore: Firestore): Query {
-  return getOrderCollection(firestore).where("needsSalesSync", "==", true).select("tradingDate");
-}
+const RETRY_OPTIONS = { retries: 4, minTimeout: 50 };
 
-/** A transaction, so that the flag of an order that changes meanwhile is not cleared uncounted. */
-function rebuildSummary(firestore: Firestore, tradingDate: string): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
-    const unsyncedOrders = await transaction.get(
-      createUnsyncedOrderQuery(firestore).where("tradingDate", "==", tradingDate),
-    );
-    const range = { firstDate: tradingDate, lastDate: tradingDate };
-    const orders = await readPlacedOrders(firestore, range, transaction);
+/**
+ * Takes no lock on the orders. The batch fails as a whole when a flagged order has changed since it
+ * was read, or a concurrent run has cleared its flag, so an older summary never replaces a newer one.
+ */
+async function rebuildSummary(firestore: Firestore, tradingDate: string): Promise<void> {
+  const snapshot = await getOrderCollection(firestore)
+    .where("tradingDate", "==", tradingDate)
+    .get();
+  const flaggedDocuments = snapshot.docs.filter((document) => document.get("needsSalesSync"));
+  if (flaggedDocuments.length === 0) return;
 
-    transaction.set(
-      getSummaryCollection(firestore).doc(tradingDate),
-      summariseSales(tradingDate, orders),
-    );
-    for (const { ref } of unsyncedOrders.docs) transaction.update(ref, { needsSalesSync: false });
-  });
+  const summary = summariseSales(tradingDate, parsePlacedOrders(snapshot));
+  const batch = firestore.batch().set(getSummaryCollection(firestore).doc(tradingDate), summary);
+  for (const { ref, updateTime } of flaggedDocuments) {
+    batch.update(ref, { needsSalesSync: false }, { lastUpdateTime: updateTime });
+  }
+  await batch.commit();
 }
 
 /** Rebuilds the summary of each date before `currentDate` that has a changed order. */
@@ -35,15 +36,19 @@ export async function syncSummariesBefore(
   firestore: Firestore,
   currentDate: string,
 ): Promise<void> {
-  const unsyncedOrders = await readDocuments(
-    createUnsyncedOrderQuery(firestore).where("tradingDate", "<", currentDate),
+  const flaggedOrders = await readDocuments(
+    getOrderCollection(firestore)
+      .where("needsSalesSync", "==", true)
+      .where("tradingDate", "<", currentDate)
+      .select("tradingDate"),
     orderSchema.pick({ tradingDate: true }),
   );
-  if (unsyncedOrders.length === 0) return;
+  if (flaggedOrders.length === 0) return;
 
-  for (const tradingDate of new Set(unsyncedOrders.map((order) => order.tradingDate))) {
-    await rebuildSummary(firestore, tradingDate);
-  }
+  const staleDates = [...new Set(flaggedOrders.map(({ tradingDate }) => tradingDate))];
+  await Promise.all(
+    staleDates.map((date) => pRetry(() => rebuildSummary(firestore, date), RETRY_OPTIONS)),
+  );
   await rebuildPopularItems(firestore, currentDate);
 }
 

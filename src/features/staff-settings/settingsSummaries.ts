@@ -1,7 +1,7 @@
 import { formatPhoneNumber } from "@/domain/accounts";
 import { formatDistance, isDeliveryOffered, type AreaBounds } from "@/domain/delivery";
 import { formatPenceCompact } from "@/domain/money";
-import { formatCalendarDate } from "@/domain/schedule";
+import { formatCalendarDate, formatOpeningIntervals } from "@/domain/schedule";
 import {
   countOpenWeekdays,
   listUpcomingClosedRanges,
@@ -20,9 +20,7 @@ export function summariseHours({ hours }: ShopSettings): string {
   const openDayCount = countOpenWeekdays(hours);
   if (openDayCount === 0) return "No hours yet";
 
-  const dayLabels = WEEKDAYS.map((weekday) =>
-    hours[weekday].map(({ open, close }) => `${open}–${close}`).join(", "),
-  );
+  const dayLabels = WEEKDAYS.map((weekday) => formatOpeningIntervals(hours[weekday]));
   return new Set(dayLabels).size === 1
     ? `Every day, ${dayLabels[0]}`
     : `Open ${formatCount(openDayCount, "day")} a week`;
