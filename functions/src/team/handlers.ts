@@ -58,7 +58,9 @@ export async function listTeam({ firestore, auth }: TeamDependencies): Promise<T
   return profiles
     .map((profile) => ({
       ...profile,
-      hasSignedIn: users.some(({ uid, metadata }) => uid === profile.id && metadata.lastSignInTime),
+      hasSignedIn: users.some(
+        ({ uid, metadata }) => uid === profile.id && metadata.lastRefreshTime,
+      ),
     }))
     .sort((first, second) => first.email.localeCompare(second.email));
 }

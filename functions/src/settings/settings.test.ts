@@ -1,0 +1,191 @@
+import { DEFAULT_SHOP_SETTINGS } from "@/domain/settings";
+import { buildDailyHours, buildSettings } from "../../../dev/testing/builders";
+import { setUpTestBackend } from "../../../dev/testing/setUpTestBackend";
+
+const SHOP_DETAILS = { addressLine: "12 Lantern Lane", postcode: "LW1 1AA", phone: "07700 900100" };
+const KITCHEN_SETTINGS = { prepMinutes: 25, maxOrdersPerSlot: 4, autoRejectMinutes: 15 };
+const DELIVERY_SETTINGS = {
+  deliveryEnabled: true,
+  deliveryRadiusM: 4000,
+  deliveryFeePence: 199,
+  freeDeliveryOverPence: null,
+  minOrderPence: 1200,
+  deliveryMinutes: 20,
+};
+const HOURS = buildDailyHours({ open: "12:00", close: "14:00" }, { open: "17:00", close: "01:00" });
+
+const backend = setUpTestBackend();
+let api;
+
+beforeEach(async () => {
+  ({ api } = await backend.createUser("manager"));
+});
+
+async function fetchSettings() {
+  return (await backend.api.call("getSettings", {})).settings;
+}
+
+test("the first saved section keeps the defaults of the others", async () => {
+  await api.call("updateOpeningHours", { hours: HOURS });
+
+  expect(await fetchSettings()).toEqual({ ...DEFAULT_SHOP_SETTINGS, hours: HOURS });
+});
+
+test.each([
+  ["updateShopDetails", SHOP_DETAILS],
+  ["updateOpeningHours", { hours: HOURS }],
+  ["updateDeliverySettings", DELIVERY_SETTINGS],
+  ["updateKitchenSettings", KITCHEN_SETTINGS],
+])("%s does not undo a pause", async (callName, input) => {
+  await backend.seed({ settings: buildSettings({ paused: true }) });
+
+  await api.call(callName, { ...input, paused: false });
+
+  expect((await fetchSettings()).paused).toBe(true);
+});
+
+test("concurrent saves of two sections both take effect", async () => {
+  await backend.seed({ settings: buildSettings() });
+
+  await Promise.all([
+    api.call("updateKitchenSettings", KITCHEN_SETTINGS),
+    api.call("updateDeliverySettings", DELIVERY_SETTINGS),
+  ]);
+
+  expect(await fetchSettings()).toMatchObject({ ...KITCHEN_SETTINGS, ...DELIVERY_SETTINGS });
+});
+
+describe("setPause", () => {
+  test("a timed pause replaces an indefinite one", async () => {
+    await api.call("setPause", { pause: "until_resumed" });
+
+    await api.call("setPause", { pause: 40 });
+
+    expect(await fetchSettings()).toMatchObject({
+      paused: false,
+      pausedUntil: expect.stringContaining("2027-01-15T19:40"),
+    });
+  });
+
+  test.each([20, "until_resumed"])("resuming ends the pause %s", async (pause) => {
+    await api.call("setPause", { pause });
+
+    await api.call("setPause", { pause: "resume" });
+
+    expect(await fetchSettings()).toMatchObject({ paused: false, pausedUntil: null });
+  });
+});
+
+describe("updateShopDetails", () => {
+  test("locates the postcode", async () => {
+    await api.call("updateShopDetails", { ...SHOP_DETAILS, postcode: "lw11aa" });
+
+    expect(await fetchSettings()).toMatchObject({
+      postcode: "LW1 1AA",
+      shopLat: 52.5,
+      shopLng: -1,
+    });
+  });
+
+  test("saves the address without coordinates when no area is imported", async () => {
+    backend.overrideDependencies({ postcodeArea: null });
+
+    await api.call("updateShopDetails", SHOP_DETAILS);
+
+    expect(await fetchSettings()).toMatchObject({ postcode: "LW1 1AA", shopLat: null });
+  });
+
+  test("refuses an unknown postcode while the shop delivers", async () => {
+    await backend.seed({ settings: buildSettings() });
+
+    await expect(
+      api.call("updateShopDetails", { ...SHOP_DETAILS, postcode: "LW1 9ZZ" }),
+    ).rejects.toMatchObject({ errorCode: "postcode_not_found" });
+  });
+
+  test("refuses a move that takes the delivery zone outside the bundled area", async () => {
+    await backend.seed({ settings: buildSettings() });
+
+    await expect(
+      api.call("updateShopDetails", { ...SHOP_DETAILS, postcode: "LW4 2ZZ" }),
+    ).rejects.toThrow("reaches 500 m from LW4 2ZZ");
+  });
+});
+
+describe("updateDeliverySettings", () => {
+  test("accepts a radius equal to the bundled area's", async () => {
+    await backend.seed({ settings: buildSettings() });
+
+    await api.call("updateDeliverySettings", { ...DELIVERY_SETTINGS, deliveryRadiusM: 5000 });
+
+    expect((await fetchSettings()).deliveryRadiusM).toBe(5000);
+  });
+
+  test("refuses a radius beyond the bundled area", async () => {
+    await backend.seed({ settings: buildSettings() });
+
+    await expect(
+      api.call("updateDeliverySettings", { ...DELIVERY_SETTINGS, deliveryRadiusM: 5001 }),
+    ).rejects.toThrow("reaches 5 km");
+  });
+
+  test("refuses delivery before the shop is located", async () => {
+    await expect(api.call("updateDeliverySettings", DELIVERY_SETTINGS)).rejects.toMatchObject({
+      errorCode: "postcode_not_found",
+    });
+  });
+
+  test("refuses delivery when no area is imported", async () => {
+    backend.overrideDependencies({ postcodeArea: null });
+
+    await expect(api.call("updateDeliverySettings", DELIVERY_SETTINGS)).rejects.toMatchObject({
+      errorCode: "delivery_unavailable",
+    });
+  });
+
+  test("records collection only as the manager's choice", async () => {
+    await api.call("updateDeliverySettings", { ...DELIVERY_SETTINGS, deliveryEnabled: false });
+
+    expect((await fetchSettings()).collectionOnlyConfirmed).toBe(true);
+  });
+});
+
+describe("closed dates", () => {
+  test("adds a range to the existing dates without duplicates", async () => {
+    await backend.seed({ settings: buildSettings({ closedDates: ["2027-02-01", "2027-03-01"] }) });
+
+    await api.call("addClosedDates", { firstDate: "2027-01-31", lastDate: "2027-02-01" });
+
+    expect((await fetchSettings()).closedDates).toEqual(["2027-01-31", "2027-02-01", "2027-03-01"]);
+  });
+
+  test("discards the dates before yesterday", async () => {
+    await backend.seed({ settings: buildSettings({ closedDates: ["2027-01-13", "2027-01-14"] }) });
+
+    await api.call("addClosedDates", { firstDate: "2027-01-15", lastDate: "2027-01-15" });
+
+    expect((await fetchSettings()).closedDates).toEqual(["2027-01-14", "2027-01-15"]);
+  });
+
+  test("refuses a past date", async () => {
+    await expect(
+      api.call("addClosedDates", { firstDate: "2027-01-14", lastDate: "2027-01-16" }),
+    ).rejects.toThrow("Choose today or a later date.");
+  });
+
+  test("refuses a date above the limit", async () => {
+    await api.call("addClosedDates", { firstDate: "2027-04-01", lastDate: "2027-05-30" });
+
+    await expect(
+      api.call("addClosedDates", { firstDate: "2027-12-25", lastDate: "2027-12-25" }),
+    ).rejects.toThrow("at most 60 closed dates");
+  });
+
+  test("removes only the given range", async () => {
+    await api.call("addClosedDates", { firstDate: "2027-02-01", lastDate: "2027-02-04" });
+
+    await api.call("removeClosedDates", { firstDate: "2027-02-02", lastDate: "2027-02-03" });
+
+    expect((await fetchSettings()).closedDates).toEqual(["2027-02-01", "2027-02-04"]);
+  });
+});
