@@ -1,4 +1,4 @@
-import type { Coordinates } from "./schemas";
+import type { AreaBounds, Coordinates } from "./schemas";
 import { convertToRadians } from "./zone";
 
 /** The zone view's size in map points. The app scales it to the available width. */
@@ -55,4 +55,15 @@ export function fitCamera(shop: Coordinates, radiusM: number, destination = shop
     Math.abs(y - MAP_HEIGHT / 2) / (MAP_HEIGHT / 2 - MARKER_MARGIN),
   );
   return { centre: shop, zoom: MAX_ZOOM - Math.log2(overflowRatio) };
+}
+
+/** For each tile zoom, returns the widest camera that a zone or address within the area needs. */
+export function listAreaCameras({ centre, radiusM }: AreaBounds): MapCamera[] {
+  const markerScale = (MAP_HEIGHT / 2 - CIRCLE_MARGIN) / (MAP_HEIGHT / 2 - MARKER_MARGIN);
+  const minZoom = fitCamera(centre, radiusM * markerScale).zoom;
+  const cameras: MapCamera[] = [];
+  for (let tileZoom = Math.round(minZoom); tileZoom <= Math.round(MAX_ZOOM); tileZoom++) {
+    cameras.push({ centre, zoom: Math.max(minZoom, tileZoom - 0.5) });
+  }
+  return cameras;
 }
