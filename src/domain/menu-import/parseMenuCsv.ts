@@ -25,6 +25,8 @@ export function parseMenuCsv(text: string): ParsedMenuFile {
       "We can't read this file's text. In your spreadsheet, choose Save As, then CSV UTF-8.",
     );
   }
+  if (text.trim() === "") throw new ApiError("invalid_input", "This file is empty.");
+
   const table = readTable(text);
   if (table.rows.length === 0) {
     throw new ApiError("invalid_input", "There are no dishes below the headings.");

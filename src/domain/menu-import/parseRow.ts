@@ -11,7 +11,7 @@ import {
 } from "./vocabulary";
 
 const PLACEHOLDER_CELL = /^(?:[-–—]+|n\/a)$/i;
-const LIST_SEPARATOR = /[,;|/&+\n]|\band\b/i;
+const LIST_SEPARATOR = /[,;|/&+\n，；、]|\band\b/i;
 const MAX_QUOTED_LENGTH = 40;
 
 type ParsedList<Value> = { values: Value[] | undefined; unknownTerms: string[] };
@@ -37,6 +37,11 @@ function parseList<Value extends string>(
   );
   const knownTerms = values.flatMap((value) => aliasesByValue[value]);
   return { values, unknownTerms: [...new Set(terms)].filter((term) => !knownTerms.includes(term)) };
+}
+
+/** Also accepts the full-width digits of a Chinese keyboard, and a space between thousands. */
+function parsePrice(cell: string): number | null {
+  return parsePoundsToPence(cell.normalize("NFKC").replace(/ (?=\d{3}[.,])/, ""));
 }
 
 function describeUnknownAllergen(term: string): string {
@@ -77,7 +82,7 @@ export function parseRow(cells: string[], header: Header): ParsedRow {
   if (alignmentError) return { name, row: null, messages: [alignmentError] };
 
   const priceText = getText("pricePence");
-  const pricePence = parsePoundsToPence(priceText);
+  const pricePence = parsePrice(priceText);
   const tags = parseList(getCell("tags"), TAG_ALIASES);
   const allergens = parseList(getCell("allergens"), ALLERGEN_ALIASES);
 
@@ -93,7 +98,8 @@ export function parseRow(cells: string[], header: Header): ParsedRow {
   if (messages.length > 0) return { name, row: null, messages };
 
   const { data: row = null, error } = importRowSchema.safeParse({
-    categoryName: getText("categoryName"),
+    // "Starters." must not become a second category beside "Starters".
+    categoryName: getText("categoryName").replace(/[.:]$/, ""),
     name,
     pricePence,
     description: getText("description") || undefined,
