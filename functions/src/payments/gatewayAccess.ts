@@ -14,11 +14,11 @@ async function awaitGatewayResponse<Result>(
   try {
     return await pTimeout(response, { milliseconds: GATEWAY_TIMEOUT_MS });
   } catch (error) {
-    if (error instanceof PaymentRefusedError) throw error;
     logger.warn(`Payment gateway call failed: methodName=${methodName}`, error);
+    if (error instanceof PaymentRefusedError) throw error;
     throw new ApiError(
       "payment_gateway_unavailable",
-      "We can't reach the card service right now. Try again, or pay with cash.",
+      "We can't reach the card service right now. Please try again.",
     );
   }
 }

@@ -5,6 +5,8 @@ import { injectFaults } from "../../../dev/testing/faultInjection";
 import { setUpOrderScenario } from "../../../dev/testing/orderScenario";
 import { setUpTestBackend } from "../../../dev/testing/setUpTestBackend";
 
+jest.mock("firebase-functions/logger");
+
 const backend = setUpTestBackend();
 const scenario = setUpOrderScenario(backend);
 const { customer, staff } = scenario;

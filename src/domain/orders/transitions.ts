@@ -10,10 +10,11 @@ type ForwardStatus = "placed" | "accepted" | ProgressStatus;
 /** A forward transition is named by its target status, and a termination by its cause. */
 export type Transition = ForwardStatus | TerminationCause;
 
-/** The status, with `placed` divided by payment and `ready` divided by fulfilment. */
+/** The status, with `placed` and `accepted` divided by payment, and `ready` by fulfilment. */
 type OrderState =
   | Exclude<OrderStatus, "ready">
   | "awaiting_payment"
+  | "awaiting_capture"
   | "ready_for_collection"
   | "ready_for_delivery";
 
@@ -36,8 +37,11 @@ const TRANSITIONS: Record<Transition, { from: OrderState[]; to: OrderStatus }> =
   customer_cancellation: { from: ["awaiting_payment", "placed"], to: "cancelled" },
   staff_rejection: { from: ["placed"], to: "rejected" },
   acceptance_timeout: { from: ["placed"], to: "rejected" },
-  capture_failure: { from: ["accepted"], to: "cancelled" },
-  staff_cancellation: { from: ["accepted", "preparing", ...HANDOVER_STATES], to: "cancelled" },
+  capture_failure: { from: ["awaiting_capture"], to: "cancelled" },
+  staff_cancellation: {
+    from: ["awaiting_capture", "accepted", "preparing", ...HANDOVER_STATES],
+    to: "cancelled",
+  },
   no_show: { from: HANDOVER_STATES, to: "cancelled" },
 };
 
@@ -54,6 +58,7 @@ const STATUS_MESSAGES: Record<OrderStatus, string> = {
 
 function getOrderState(order: Order): OrderState {
   if (isAwaitingPayment(order)) return "awaiting_payment";
+  if (isAwaitingCapture(order)) return "awaiting_capture";
   return order.status === "ready" ? `ready_for_${order.fulfilment}` : order.status;
 }
 
@@ -62,26 +67,25 @@ export function createStatusRefusal({ status }: Order): Refusal {
   return { errorCode: "invalid_transition", message: STATUS_MESSAGES[status] };
 }
 
+export function canTransition(order: Order, transition: Transition): boolean {
+  return TRANSITIONS[transition].from.includes(getOrderState(order));
+}
+
 export function findTransitionRefusal(order: Order, transition: Transition): Refusal | null {
-  if (!TRANSITIONS[transition].from.includes(getOrderState(order)))
-    return createStatusRefusal(order);
+  if (canTransition(order, transition)) return null;
   if (transition === "preparing" && isAwaitingCapture(order)) {
     return {
       errorCode: "payment_not_captured",
       message: "We're still taking the payment. Wait for it before you start cooking.",
     };
   }
-  return null;
-}
-
-export function canTransition(order: Order, transition: Transition): boolean {
-  return findTransitionRefusal(order, transition) === null;
+  return createStatusRefusal(order);
 }
 
 /** Returns the status that `setStatus` takes next, or null before acceptance and after the end. */
 export function getNextStatus(order: Order): ProgressStatus | null {
-  const state = getOrderState(order);
-  return PROGRESS_STATUSES.find((status) => TRANSITIONS[status].from.includes(state)) ?? null;
+  if (isAwaitingCapture(order)) return "preparing";
+  return PROGRESS_STATUSES.find((status) => canTransition(order, status)) ?? null;
 }
 
 export function canUpdateReadyTime(order: Order): boolean {
