@@ -3,8 +3,8 @@ import { onCall, onRequest, type HttpsFunction, type HttpsOptions } from "fireba
 import { onSchedule, type ScheduleFunction } from "firebase-functions/scheduler";
 import { handleApiRequest } from "./api/handleApiRequest";
 import type { Dependencies } from "./dependencies";
-import { reconcileOrders } from "./orders/reconcileOrders";
 import { servePhoto } from "./photos/servePhoto";
+import { runScheduledTasks } from "./runScheduledTasks";
 
 /** Bounds the cost of a traffic spike. Each instance serves 80 concurrent requests. */
 const MAX_INSTANCE_COUNT = 5;
@@ -32,7 +32,7 @@ export function createFunctions(
       servePhoto(getDependencies(), request, response),
     ),
     reconcileOrders: onSchedule({ ...options, maxInstances: 1, schedule: "every 1 minutes" }, () =>
-      reconcileOrders(getDependencies()),
+      runScheduledTasks(getDependencies()),
     ),
   };
 }

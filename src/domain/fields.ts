@@ -21,8 +21,15 @@ export const pricePenceSchema = z
 export const fulfilmentSchema = z.enum(["delivery", "collection"]);
 export type Fulfilment = z.infer<typeof fulfilmentSchema>;
 
+// Cutting text at a length limit can split an emoji, and Firestore refuses the remaining half.
+const LONE_SURROGATE = /[\ud800-\udfff]/gu;
+
 export function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().trim().max(maxLength, `Use at most ${maxLength} characters.`);
+  return z
+    .string()
+    .overwrite((text) => text.replace(LONE_SURROGATE, ""))
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters.`);
 }
 
 export const nameSchema = createTextSchema(LIMITS.nameLength).min(1, "Enter a name.");

@@ -61,21 +61,25 @@ function FulfilmentSummary({
 function ShopSummary({ settings }: { settings: ShopSettings }): ReactNode {
   const now = useNow();
   const isDeliveryOffered = useIsDeliveryOffered();
+  const { state, nextOpeningAt } = getShopStatus(settings, now);
+  const takesOrders = state !== "closed" || nextOpeningAt !== null;
   const statusMessage = describeShopStatus(settings, now);
   const intervals = listOpeningIntervals(settings, getTradingDate(settings, now));
   return (
     <>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Badge {...SHOP_STATE_DISPLAY[getShopStatus(settings, now).state]} />
+        <Badge {...SHOP_STATE_DISPLAY[state]} />
         <Text variant="small" color="muted">
           {intervals.length > 0 ? `Today ${formatOpeningIntervals(intervals)}` : "Closed today"}
         </Text>
       </View>
       {statusMessage !== null && <Text variant="bodyStrong">{statusMessage}</Text>}
-      <View className="flex-row flex-wrap gap-2">
-        {isDeliveryOffered && <FulfilmentSummary settings={settings} fulfilment="delivery" />}
-        <FulfilmentSummary settings={settings} fulfilment="collection" />
-      </View>
+      {takesOrders && (
+        <View className="flex-row flex-wrap gap-2">
+          {isDeliveryOffered && <FulfilmentSummary settings={settings} fulfilment="delivery" />}
+          <FulfilmentSummary settings={settings} fulfilment="collection" />
+        </View>
+      )}
     </>
   );
 }

@@ -24,6 +24,8 @@ import { describeMissingChoice } from "./describeMissingChoice";
 import { OptionGroupPicker } from "./OptionGroupPicker";
 import { PlatterPicker } from "./PlatterPicker";
 
+const LONG_NAME_LENGTH = 36;
+
 type Props = { menuItem: MenuItem; menuIndex: MenuIndex; editedLine: StoredBasketLine | undefined };
 
 export function ItemForm({ menuItem, menuIndex, editedLine }: Props): ReactNode {
@@ -85,7 +87,10 @@ export function ItemForm({ menuItem, menuIndex, editedLine }: Props): ReactNode 
       />
       <View className="gap-5 px-4">
         <View className="gap-2">
-          <Text role="heading" variant="title">
+          <Text
+            role="heading"
+            variant={menuItem.name.length > LONG_NAME_LENGTH ? "heading" : "title"}
+          >
             {menuItem.name}
           </Text>
           <Text color="muted">

@@ -1,0 +1,76 @@
+import fc from "fast-check";
+import { CALL_NAMES, createCallSampler } from "../../../dev/testing/call-samples";
+import { setUpTestBackend } from "../../../dev/testing/setUpTestBackend";
+
+const backend = setUpTestBackend();
+
+const MUTATIONS_PER_CALL = 40;
+const MALFORMED_VALUES = [
+  undefined,
+  null,
+  true,
+  -1,
+  0,
+  0.5,
+  Number.MAX_SAFE_INTEGER,
+  "",
+  "a/../b",
+  "__name__",
+  "x".repeat(20_000),
+  "\ud83d",
+  "0000-01-01T00:00:00.000Z",
+  "9999-12-31T23:59:59.999Z",
+  "9999-12-31",
+  "00000000-0000-4000-8000-000000000000",
+  {},
+  [],
+  Array(2500).fill("a"),
+];
+
+function listPaths(value) {
+  if (typeof value !== "object" || value === null) return [[]];
+  return [
+    [],
+    ...Object.entries(value).flatMap(([key, child]) =>
+      listPaths(child).map((path) => [key, ...path]),
+    ),
+  ];
+}
+
+function replaceAtPath(value, [key, ...remainingPath], replacement) {
+  if (key === undefined) return replacement ?? null;
+  const child =
+    remainingPath.length === 0
+      ? replacement
+      : replaceAtPath(value[key], remainingPath, replacement);
+  return Object.assign(Array.isArray(value) ? [] : {}, value, { [key]: child });
+}
+
+function sampleMutations(input) {
+  const mutations = listPaths(input).flatMap((path) =>
+    MALFORMED_VALUES.map((value) => ({ path, value })),
+  );
+  const length = Math.min(mutations.length, MUTATIONS_PER_CALL);
+  const [sample] = fc.sample(fc.subarray(mutations, { minLength: length, maxLength: length }), {
+    seed: 2027,
+    numRuns: 1,
+    unbiased: true,
+  });
+  return sample;
+}
+
+test.each(CALL_NAMES)("%s accepts or clearly refuses malformed input", async (callName) => {
+  const sampler = await createCallSampler(backend);
+  const { input, sendCall } = await sampler.prepareCall(callName);
+
+  const failures = [];
+  for (const { path, value } of sampleMutations(input)) {
+    await sendCall(replaceAtPath(input, path, value)).catch(({ errorCode }) => {
+      if (["internal", "unreachable", "timeout"].includes(errorCode)) {
+        failures.push(`${errorCode}: ${path.join(".")}=${JSON.stringify(value)?.slice(0, 40)}`);
+      }
+    });
+  }
+
+  expect(failures).toEqual([]);
+});
