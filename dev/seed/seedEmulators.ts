@@ -19,6 +19,7 @@ export async function seedEmulators({ isEmpty }: { isEmpty: boolean }): Promise<
     const settings = createDemoSettings(now);
     const categories = await uploadDemoPhotos(manager.api);
     await writeShopData(firestore, { settings, categories, deals: DEMO_DEALS });
+    await customer.api.call("updateProfile", { name: "Sam", phone: "07700 900123" });
     await seedPastOrders(firestore, { settings, now, customerUserId: customer.userId });
   }
   await firestore.terminate();
