@@ -3,7 +3,7 @@ import cancellation from "../../assets/sounds/cancellation.mp3";
 import connectionLost from "../../assets/sounds/connection-lost.mp3";
 import newOrder from "../../assets/sounds/new-order.mp3";
 
-const SOUND_SOURCES = { newOrder, cancellation, connectionLost };
+export const SOUND_SOURCES = { newOrder, cancellation, connectionLost };
 
 export type AlertSound = keyof typeof SOUND_SOURCES;
 

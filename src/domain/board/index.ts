@@ -1,9 +1,9 @@
 export * from "./alerts";
 export * from "./columns";
 export * from "./kitchenTicket";
-export { describeAllergyWarning } from "./lineAllergens";
+export * from "./lineAllergens";
 export * from "./nextStep";
 export * from "./readyTime";
 export * from "./revisions";
 export * from "./termination";
-export { describeOrderTiming, isOrderOverdue } from "./timing";
+export { describeOrderTiming, formatInlineTime, isOrderOverdue } from "./timing";

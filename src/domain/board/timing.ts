@@ -25,10 +25,17 @@ export function isOrderOverdue(order: Order, now: Date): boolean {
     : countLateMinutes(order, now) > 0;
 }
 
+/** Like `formatRelativeTime`, for the middle of a phrase: "tomorrow 18:00". */
+export function formatInlineTime(instant: Date | string, now: Date, timezone: string): string {
+  return formatRelativeTime(instant, now, timezone).replace(/^(Tomorrow|Yesterday)/, (day) =>
+    day.toLowerCase(),
+  );
+}
+
 /** Returns the time that matters in the order's status: "Waiting 11 min", "Due 19:22". */
 export function describeOrderTiming(order: Order, now: Date, timezone: string): string {
   const formatTime = (instant: Date | string | null): string =>
-    formatRelativeTime(instant ?? order.createdAt, now, timezone);
+    formatInlineTime(instant ?? order.createdAt, now, timezone);
 
   if (!isOrderInProgress(order)) return formatTime(findStatusTime(order, order.status));
   if (order.status === "placed") {

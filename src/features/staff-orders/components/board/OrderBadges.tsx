@@ -1,7 +1,7 @@
 import { formatAllergens } from "@/domain/allergens";
+import { formatInlineTime } from "@/domain/board";
 import { formatPence } from "@/domain/money";
 import type { Order } from "@/domain/orders";
-import { formatRelativeTime } from "@/domain/schedule";
 import { capitaliseFirstLetter } from "@/domain/text";
 import { Badge } from "@/ui";
 import Banknote from "lucide-react-native/icons/banknote";
@@ -38,7 +38,7 @@ export function OrderBadges({ order, now, timezone }: Props): ReactNode {
         <Badge
           tone="warning"
           icon={CalendarClock}
-          label={`Scheduled · ${formatRelativeTime(scheduledFor, now, timezone)}`}
+          label={`Scheduled for ${formatInlineTime(scheduledFor, now, timezone)}`}
         />
       )}
       <PaymentBadge order={order} />

@@ -1,5 +1,5 @@
-import { describeOrderTiming } from "@/domain/board";
-import type { Order } from "@/domain/orders";
+import { describeOrderTiming, formatInlineTime, isCookingDeferred } from "@/domain/board";
+import { getCookingDueAt, type Order } from "@/domain/orders";
 import { FULFILMENT_DISPLAY } from "@/features/shop";
 import { Icon, MOTION_DURATION_MS, Text, TONES } from "@/ui";
 import { clsx } from "clsx";
@@ -16,7 +16,10 @@ import { QuickAcceptButton } from "./QuickAcceptButton";
 type Props = { order: Order; now: Date; timezone: string };
 
 function CardHeader({ order, now, timezone }: Props): ReactNode {
-  const { color, backgroundClass } = TONES[getOrderTone(order, now)];
+  const tone = getOrderTone(order, now);
+  const { color } = TONES[tone];
+  // The neutral tint is also the colour of a tablet's columns.
+  const backgroundClass = tone === "neutral" ? "bg-border" : TONES[tone].backgroundClass;
   const fulfilment = FULFILMENT_DISPLAY[order.fulfilment];
   return (
     <View
@@ -41,6 +44,23 @@ function CardHeader({ order, now, timezone }: Props): ReactNode {
   );
 }
 
+function CardAction({ order, now, timezone }: Props): ReactNode {
+  if (order.status === "placed")
+    return <QuickAcceptButton order={order} now={now} timezone={timezone} />;
+
+  // Starting early cannot be undone, so only the order's own screen offers it.
+  const cookingDueAt = getCookingDueAt(order);
+  if (cookingDueAt && isCookingDeferred(order, now)) {
+    return (
+      <Text
+        variant="small"
+        color="muted"
+      >{`Cook from ${formatInlineTime(cookingDueAt, now, timezone)}`}</Text>
+    );
+  }
+  return <NextStepButton order={order} variant="secondary" />;
+}
+
 export function OrderCard({ order, now, timezone }: Props): ReactNode {
   return (
     <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)}>
@@ -57,11 +77,7 @@ export function OrderCard({ order, now, timezone }: Props): ReactNode {
           </View>
         </Pressable>
         <View className="px-3 pb-3">
-          {order.status === "placed" ? (
-            <QuickAcceptButton order={order} now={now} timezone={timezone} />
-          ) : (
-            <NextStepButton order={order} variant="secondary" />
-          )}
+          <CardAction order={order} now={now} timezone={timezone} />
         </View>
       </View>
     </Animated.View>

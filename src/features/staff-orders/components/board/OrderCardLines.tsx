@@ -9,14 +9,17 @@ const MAX_LINE_COUNT = 6;
 function CardLine({ line }: { line: OrderLine }): ReactNode {
   const options = listKitchenOptionLabels(line).join(", ");
   return (
-    <View>
-      <Text>{`${line.quantity} × ${line.nameSnapshot}`}</Text>
-      {options !== "" && (
-        <Text variant="small" color="muted" numberOfLines={3}>
-          {options}
-        </Text>
-      )}
-      {line.note !== "" && <Text variant="smallStrong" color="warning">{`“${line.note}”`}</Text>}
+    <View className="flex-row gap-1">
+      <Text className="min-w-6">{`${line.quantity} ×`}</Text>
+      <View className="flex-1">
+        <Text>{line.nameSnapshot}</Text>
+        {options !== "" && (
+          <Text variant="small" color="muted" numberOfLines={3}>
+            {options}
+          </Text>
+        )}
+        {line.note !== "" && <Text variant="smallStrong" color="warning">{`“${line.note}”`}</Text>}
+      </View>
     </View>
   );
 }

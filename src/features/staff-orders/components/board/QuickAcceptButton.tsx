@@ -1,6 +1,5 @@
-import { canMeetSlot } from "@/domain/board";
+import { canMeetSlot, formatInlineTime } from "@/domain/board";
 import { suggestReadyAt, type Order } from "@/domain/orders";
-import { formatRelativeTime } from "@/domain/schedule";
 import { useServerClock } from "@/features/shop";
 import { Button } from "@/ui";
 import type { ReactNode } from "react";
@@ -24,7 +23,7 @@ export function QuickAcceptButton({ order, now, timezone }: Props): ReactNode {
   }
 
   const label = canMeetSlot(order, now)
-    ? `Accept · ready ${formatRelativeTime(suggestReadyAt(order, now), now, timezone)}`
+    ? `Accept · ready ${formatInlineTime(suggestReadyAt(order, now), now, timezone)}`
     : `Accept · ready in ${order.prepMinutes} min`;
   return (
     <Button

@@ -1,5 +1,5 @@
+import { formatInlineTime } from "@/domain/board";
 import type { Order } from "@/domain/orders";
-import { formatRelativeTime } from "@/domain/schedule";
 import { useShopSettings } from "@/features/shop";
 import { Icon, Text } from "@/ui";
 import { router } from "expo-router";
@@ -20,7 +20,7 @@ export function ScheduledOrdersLink({ orders, now }: { orders: Order[]; now: Dat
       <Icon icon={CalendarClock} size={18} color="warning" />
       <Text variant="small" color="warning" className="flex-1">
         <Text variant="smallStrong" color="warning">{`${orders.length} scheduled`}</Text>
-        {` · next: ${formatRelativeTime(nextSlot, now, timezone)}`}
+        {` · next for ${formatInlineTime(nextSlot, now, timezone)}`}
       </Text>
       <Text variant="smallStrong" color="warning">
         View

@@ -1,5 +1,5 @@
 import type { Allergen } from "@/domain/allergens";
-import { describeAllergyWarning } from "@/domain/board";
+import { describeAllergyWarning, describeLineAllergens } from "@/domain/board";
 import { formatPence } from "@/domain/money";
 import {
   listKitchenOptionLabels,
@@ -22,6 +22,7 @@ const PAYMENT_TONES: Partial<Record<PaymentStatus, Tone>> = {
 
 function KitchenLine({ line, allergies }: { line: OrderLine; allergies: Allergen[] }): ReactNode {
   const options = listKitchenOptionLabels(line).join(line.isPlatter ? "\n" : " · ");
+  const allergenList = describeLineAllergens(line);
   const allergyWarning = describeAllergyWarning(line, allergies);
   return (
     <View>
@@ -36,6 +37,11 @@ function KitchenLine({ line, allergies }: { line: OrderLine; allergies: Allergen
         </Text>
       )}
       {line.note !== "" && <Text variant="smallStrong" color="warning">{`“${line.note}”`}</Text>}
+      {allergenList !== null && (
+        <Text variant="caption" color="muted" className="mt-0.5">
+          {allergenList}
+        </Text>
+      )}
       {allergyWarning !== null && (
         <View className="mt-1 flex-row">
           <Badge tone="danger" icon={ShieldAlert} label={allergyWarning} />

@@ -1,6 +1,11 @@
-import { describeOrderTiming, describeTermination, isCookingDeferred } from "@/domain/board";
+import {
+  describeOrderTiming,
+  describeTermination,
+  formatInlineTime,
+  isCookingDeferred,
+} from "@/domain/board";
 import { getCookingDueAt, isOrderInProgress, isOrderTerminated, type Order } from "@/domain/orders";
-import { formatRelativeTime, formatShopTime } from "@/domain/schedule";
+import { formatShopTime } from "@/domain/schedule";
 import { useNow, useShopSettings } from "@/features/shop";
 import { Notice, Text, TONES, useAnnouncement } from "@/ui";
 import { clsx } from "clsx";
@@ -47,7 +52,7 @@ export function ScheduleNotice({ order }: { order: Order }): ReactNode {
     <Notice
       tone="warning"
       icon={CalendarClock}
-      title={`Scheduled ${order.fulfilment}: ${formatRelativeTime(order.scheduledFor, now, timezone)}.`}
+      title={`Scheduled ${order.fulfilment} for ${formatInlineTime(order.scheduledFor, now, timezone)}.`}
       message={
         isCookingDeferred(order, now)
           ? `Start cooking at ${formatShopTime(cookingDueAt, timezone)}.`

@@ -1,6 +1,6 @@
-import { calculateReadyAt, readyTimeFormSchema } from "@/domain/board";
+import { calculateReadyAt, formatInlineTime, readyTimeFormSchema } from "@/domain/board";
 import type { Order } from "@/domain/orders";
-import { addMinutes, formatRelativeTime, formatShopTime } from "@/domain/schedule";
+import { addMinutes, formatShopTime } from "@/domain/schedule";
 import { useNow, useShopSettings } from "@/features/shop";
 import { Chip, ChipGroup, FormNumberField, Section, Text } from "@/ui";
 import { useState, type ReactNode } from "react";
@@ -31,7 +31,7 @@ export function ReadyTimePicker({
   function describeSelection(): string {
     if (!readyTimeFormSchema.safeParse({ offsetMinutes }).success) return "";
     const readyAt = calculateReadyAt(baseTime, offsetMinutes, now);
-    const readyText = `Ready ${formatRelativeTime(readyAt, now, timezone)}`;
+    const readyText = `Ready ${formatInlineTime(readyAt, now, timezone)}`;
     if (order.fulfilment === "collection") return readyText;
     return `${readyText} · arrives ${formatShopTime(addMinutes(readyAt, order.deliveryMinutes), timezone)}`;
   }
