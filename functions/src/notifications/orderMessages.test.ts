@@ -1,8 +1,8 @@
 import { buildSettings, TEST_NOW } from "../../../dev/testing/builders";
+import { DELIVERY_FIELDS } from "../../../dev/testing/boardOrders";
 import {
-  buildOrderAtStatus,
   buildTerminatedOrder,
-  DELIVERY_FIELDS,
+  buildTrackedOrder,
   PAID_CARD_FIELDS,
 } from "../../../dev/testing/trackedOrders";
 import { createCustomerText, createStaffText } from "./orderMessages";
@@ -13,35 +13,35 @@ const buildChange = (previousOrder, order) => ({
   settings: buildSettings(),
   now: TEST_NOW,
 });
-const placedOrder = buildOrderAtStatus("placed");
-const paidOrder = buildOrderAtStatus("preparing", PAID_CARD_FIELDS);
+const placedOrder = buildTrackedOrder("placed");
+const paidOrder = buildTrackedOrder("preparing", PAID_CARD_FIELDS);
 
 describe("createCustomerText", () => {
   const createBody = (previousOrder, order) =>
     createCustomerText(buildChange(previousOrder, order)).body;
 
   test("adds the travel time to the ETA of a delivery", () => {
-    expect(createBody(placedOrder, buildOrderAtStatus("accepted", DELIVERY_FIELDS))).toBe(
+    expect(createBody(placedOrder, buildTrackedOrder("accepted", DELIVERY_FIELDS))).toBe(
       "The kitchen has your order. Arriving around 19:37.",
     );
   });
 
   test("names the date of an ETA on another day", () => {
     const slot = "2027-01-16T18:00:00.000Z";
-    const order = buildOrderAtStatus("accepted", { scheduledFor: slot, readyAt: slot });
+    const order = buildTrackedOrder("accepted", { scheduledFor: slot, readyAt: slot });
 
     expect(createBody(placedOrder, order)).toBe(
       "Your order is booked in. Ready around 18:00 on Sat 16 Jan.",
     );
   });
 
-  test("gives the reason and the payment outcome of a rejection", () => {
+  test("gives the payment outcome of a rejection, without the staff's free text", () => {
     const order = buildTerminatedOrder(placedOrder, "staff_rejection", {
       rejectReason: "Too busy",
     });
 
     expect(createBody(placedOrder, order)).toBe(
-      "Sorry, we couldn't take this order. “Too busy” You haven't been charged.",
+      "Sorry, we couldn't take this order. You haven't been charged.",
     );
   });
 
@@ -61,7 +61,7 @@ describe("createCustomerText", () => {
   });
 
   test("returns null when cash is marked paid", () => {
-    const order = buildOrderAtStatus("completed");
+    const order = buildTrackedOrder("completed");
 
     expect(createCustomerText(buildChange(order, { ...order, paymentStatus: "paid" }))).toBeNull();
   });

@@ -1,5 +1,3 @@
-import { sumQuantities } from "@/domain/basket";
-import { formatPence } from "@/domain/money";
 import { getEta, isOrderTerminated, type Order, type TerminationCause } from "@/domain/orders";
 import {
   describeOrderStatus,
@@ -7,11 +5,12 @@ import {
   describeProgress,
   describeRefund,
   ETA_LABELS,
+  formatItemCountAndAmount,
   getCustomerStatus,
 } from "@/domain/receipts";
 import { formatCalendarDate, formatShopTime, getShopDate } from "@/domain/schedule";
 import type { ShopSettings } from "@/domain/settings";
-import { capitaliseFirstLetter, formatCount } from "@/domain/text";
+import { capitaliseFirstLetter } from "@/domain/text";
 import type { PushMessage } from "../push/pushSender";
 
 export type OrderChange = {
@@ -22,7 +21,7 @@ export type OrderChange = {
   now: Date;
 };
 
-/** Shows on a lock screen, so it holds no name, address, note or allergy. */
+/** Shows on a lock screen, so it holds no personal details and no free text. */
 export type PushText = Pick<PushMessage, "title" | "body">;
 
 /** Names the date instead of "tomorrow", because a message can be read on a later day. */
@@ -54,7 +53,6 @@ function createStatusText(change: OrderChange): PushText {
   const sentences = [
     `${describeProgress(order)}.`,
     isAcceptance(change) && describeEta(change),
-    order.rejectReason && `“${order.rejectReason}”`,
     isOrderTerminated(order) && describePaymentOutcome(order),
   ];
   return {
@@ -89,8 +87,7 @@ function createNewOrderText(change: OrderChange): PushText {
     : "ASAP";
   const details = [
     `${capitaliseFirstLetter(order.fulfilment)} ${dueTime}`,
-    formatCount(sumQuantities(order.lines), "item"),
-    formatPence(order.totalPence),
+    formatItemCountAndAmount(order.lines, order.totalPence),
   ];
   return { title: `New order ${order.number}`, body: details.join(" · ") };
 }

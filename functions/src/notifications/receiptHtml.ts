@@ -71,7 +71,7 @@ export function renderReceiptHtml({ title, subtitle }: ReceiptHeading, receipt: 
     <div style="padding:16px 24px 24px;${STYLES.muted}">
       ${renderAllergies(receipt)}
       <p style="margin:0 0 12px">${escapeHtml(RECEIPT_ALLERGEN_NOTICE)}</p>
-      <p style="margin:0"><strong>Lantern Lane</strong><br>${escapeHtml(receipt.shopContact)}</p>
+      <p style="margin:0"><strong>Lantern Lane</strong><br>${receipt.shopContactLines.map(escapeHtml).join("<br>")}</p>
     </div>
   </div>
 </body>

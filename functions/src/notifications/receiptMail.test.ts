@@ -1,9 +1,10 @@
 import { buildOrderLine, buildSettings, TEST_NOW } from "../../../dev/testing/builders";
-import { buildOrderAtStatus, DELIVERY_FIELDS } from "../../../dev/testing/trackedOrders";
+import { DELIVERY_FIELDS } from "../../../dev/testing/boardOrders";
+import { buildTrackedOrder } from "../../../dev/testing/trackedOrders";
 import { createReceiptMail } from "./receiptMail";
 
 function buildMail(orderOverrides, settings = buildSettings()) {
-  const order = buildOrderAtStatus("accepted", { ...DELIVERY_FIELDS, ...orderOverrides });
+  const order = buildTrackedOrder("accepted", { ...DELIVERY_FIELDS, ...orderOverrides });
   return createReceiptMail({ previousOrder: null, order, settings, now: TEST_NOW });
 }
 
@@ -14,7 +15,7 @@ describe.each(["text", "html"])("the %s part", (partName) => {
   test.each([
     "Order 142",
     "Arriving around 19:37",
-    "14 Mill Lane, LW1 2AB",
+    "8 Orchard Row, LW2 4DE",
     "1 × Chicken Chow Mein",
     "Contains soya",
     "peanuts",

@@ -21,7 +21,7 @@ function renderReceiptText({ title, subtitle }: ReceiptHeading, receipt: Receipt
       receipt.declaredAllergies && `Your allergies: ${receipt.declaredAllergies}`,
       RECEIPT_ALLERGEN_NOTICE,
     ],
-    ["Lantern Lane", receipt.shopContact],
+    ["Lantern Lane", ...receipt.shopContactLines],
   ];
   return paragraphs.map((lines) => lines.filter(Boolean).join("\n")).join("\n\n");
 }

@@ -1,25 +1,25 @@
+import { DELIVERY_FIELDS } from "../../../dev/testing/boardOrders";
 import {
-  buildOrderAtStatus,
   buildTerminatedOrder,
-  DELIVERY_FIELDS,
+  buildTrackedOrder,
   PAID_CARD_FIELDS,
 } from "../../../dev/testing/trackedOrders";
 import { describePayment, describePaymentOutcome } from "./paymentText";
 
-const cashOrder = buildOrderAtStatus("placed");
-const authorisedOrder = buildOrderAtStatus("placed", {
+const cashOrder = buildTrackedOrder("placed");
+const authorisedOrder = buildTrackedOrder("placed", {
   paymentMethod: "card",
   paymentStatus: "authorised",
 });
-const paidOrder = buildOrderAtStatus("ready", PAID_CARD_FIELDS);
+const paidOrder = buildTrackedOrder("ready", PAID_CARD_FIELDS);
 const freeOrder = { ...paidOrder, totalPence: 0 };
 
 describe("describePayment", () => {
   test.each([
     ["Cash on collection", cashOrder],
     ["Cash on delivery", { ...cashOrder, ...DELIVERY_FIELDS }],
-    ["Cash due", buildOrderAtStatus("completed")],
-    ["Paid in cash", buildOrderAtStatus("completed", { paymentStatus: "paid" })],
+    ["Cash due", buildTrackedOrder("completed")],
+    ["Paid in cash", buildTrackedOrder("completed", { paymentStatus: "paid" })],
     ["Not paid yet", { ...authorisedOrder, paymentStatus: "pending", placedAt: null }],
     ["Card authorised", authorisedOrder],
     ["Paid by card", paidOrder],

@@ -1,8 +1,8 @@
 import { buildOrder, buildOrderLine, buildSettings } from "../../../dev/testing/builders";
+import { DELIVERY_FIELDS } from "../../../dev/testing/boardOrders";
 import {
-  buildOrderAtStatus,
   buildTerminatedOrder,
-  DELIVERY_FIELDS,
+  buildTrackedOrder,
   PAID_CARD_FIELDS,
 } from "../../../dev/testing/trackedOrders";
 import { DEFAULT_SHOP_SETTINGS } from "../settings";
@@ -57,28 +57,28 @@ describe("createReceipt", () => {
   });
 
   test("omits contact details that the shop has not entered", () => {
-    expect(createReceipt(buildOrder(), DEFAULT_SHOP_SETTINGS).shopContact).toBe("");
+    expect(createReceipt(buildOrder(), DEFAULT_SHOP_SETTINGS).shopContactLines).toEqual([]);
   });
 });
 
 describe("hasReceipt", () => {
   test.each([
-    ["a placed order", false, buildOrderAtStatus("placed")],
-    ["an accepted cash order", true, buildOrderAtStatus("accepted")],
+    ["a placed order", false, buildTrackedOrder("placed")],
+    ["an accepted cash order", true, buildTrackedOrder("accepted")],
     [
       "a card order before capture",
       false,
-      buildOrderAtStatus("accepted", { paymentStatus: "authorised" }),
+      buildTrackedOrder("accepted", { paymentStatus: "authorised" }),
     ],
     [
       "a cancelled cash order",
       false,
-      buildTerminatedOrder(buildOrderAtStatus("accepted"), "staff_cancellation"),
+      buildTerminatedOrder(buildTrackedOrder("accepted"), "staff_cancellation"),
     ],
     [
       "a paid no-show",
       true,
-      buildTerminatedOrder(buildOrderAtStatus("ready", PAID_CARD_FIELDS), "no_show"),
+      buildTerminatedOrder(buildTrackedOrder("ready", PAID_CARD_FIELDS), "no_show"),
     ],
   ])("for %s is %s", (_description, expected, order) => {
     expect(hasReceipt(order)).toBe(expected);

@@ -1,10 +1,12 @@
 import { formatPhoneNumber } from "../accounts";
 import { describeAllergenSummary, formatAllergens } from "../allergens";
+import { sumQuantities } from "../basket";
 import { formatPence } from "../money";
 import { listOptionLabels, type Order, type OrderLine } from "../orders";
 import { calculateLineTotalPence } from "../pricing";
 import { formatCalendarDate, formatShopTime, getShopDate } from "../schedule";
 import type { ShopSettings } from "../settings";
+import { formatCount } from "../text";
 import { describePayment } from "./paymentText";
 
 export type ReceiptRow = { label: string; value: string };
@@ -17,7 +19,7 @@ export type ReceiptLine = ReceiptRow & {
 /** The text of a receipt. The app and the email lay out the same content. */
 export type Receipt = {
   /** The shop's address and phone number. Empty until a manager enters them. */
-  shopContact: string;
+  shopContactLines: string[];
   orderDetails: ReceiptRow[];
   lines: ReceiptLine[];
   /** The subtotal, discount and delivery fee. */
@@ -41,6 +43,11 @@ export function formatLineTitle({ quantity, nameSnapshot }: OrderLine): string {
   return `${quantity} × ${nameSnapshot}`;
 }
 
+/** Returns "4 items · £34.10". */
+export function formatItemCountAndAmount(lines: OrderLine[], amountPence: number): string {
+  return `${formatCount(sumQuantities(lines), "item")} · ${formatPence(amountPence)}`;
+}
+
 /** Returns the line's choices and its note, where it has them. */
 export function listLineDetails(line: OrderLine): string[] {
   return [listOptionLabels(line).join(", "), line.note && `“${line.note}”`].filter(Boolean);
@@ -58,6 +65,7 @@ function formatDateTime(instant: string, timezone: string): string {
 function listOrderDetails(order: Order, settings: ShopSettings): ReceiptRow[] {
   const { addressSnapshot: address, scheduledFor } = order;
   const rows = [
+    { label: "Order", value: `No. ${order.number}` },
     { label: "Placed", value: formatDateTime(order.createdAt, settings.timezone) },
     {
       label: "Booked for",
@@ -88,9 +96,9 @@ function listPriceRows(order: Order): ReceiptRow[] {
 
 export function createReceipt(order: Order, settings: ShopSettings): Receipt {
   return {
-    shopContact: [formatShopAddress(settings), formatPhoneNumber(settings.phone)]
-      .filter(Boolean)
-      .join(" · "),
+    shopContactLines: [formatShopAddress(settings), formatPhoneNumber(settings.phone)].filter(
+      Boolean,
+    ),
     orderDetails: listOrderDetails(order, settings),
     lines: order.lines.map((line) => ({
       label: formatLineTitle(line),

@@ -53,5 +53,5 @@ export function formatItemNames(lines: OrderLine[]): string {
 
 export function describeSkippedLines(skippedLines: OrderLine[]): string {
   const countText = formatCount(skippedLines.length, "item");
-  return `${countText} skipped. Not available as you had it: ${formatItemNames(skippedLines)}.`;
+  return `${countText} skipped. Sold out or changed: ${formatItemNames(skippedLines)}.`;
 }

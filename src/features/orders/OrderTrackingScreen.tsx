@@ -1,6 +1,7 @@
 import { STATUS_SEQUENCES } from "@/domain/orders";
-import { Screen, Skeleton, SkeletonBlock, StackHeader } from "@/ui";
-import { useLocalSearchParams } from "expo-router";
+import { hasReceipt } from "@/domain/receipts";
+import { Screen, Skeleton, SkeletonBlock, StackHeader, TextButton } from "@/ui";
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { OrderQueryContent } from "./components/OrderQueryContent";
@@ -25,11 +26,18 @@ function TrackingSkeleton(): ReactNode {
 export function OrderTrackingScreen(): ReactNode {
   const { orderId } = useLocalSearchParams<{ orderId: string }>();
   const query = useOrderQuery(orderId);
+  const order = query.data;
   return (
     <Screen>
       <StackHeader
-        title={query.data ? `Order ${query.data.number}` : "Your order"}
+        title={order ? `Order ${order.number}` : "Your order"}
         fallbackHref="/orders"
+        trailing={
+          order &&
+          hasReceipt(order) && (
+            <TextButton label="Receipt" onPress={() => router.push(`/receipt/${order.id}`)} />
+          )
+        }
       />
       <OrderQueryContent query={query} skeleton={<TrackingSkeleton />}>
         {(order) => <TrackingContent key={order.id} order={order} onRefresh={query.refetch} />}

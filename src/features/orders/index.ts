@@ -1,5 +1,4 @@
 export { ActiveOrderCards } from "./components/ActiveOrderCard";
-export { OrderSummaryCard } from "./components/OrderSummaryCard";
 export { ReorderCard } from "./components/ReorderCard";
 export { SkippedItemsNotice } from "./components/SkippedItemsNotice";
 export { OrdersScreen } from "./OrdersScreen";

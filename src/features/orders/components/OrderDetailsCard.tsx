@@ -1,12 +1,10 @@
 import { formatAllergens } from "@/domain/allergens";
 import type { Order } from "@/domain/orders";
-import { formatShopAddress, hasReceipt } from "@/domain/receipts";
+import { formatShopAddress } from "@/domain/receipts";
 import { capitaliseFirstLetter } from "@/domain/text";
 import { useShopSettings } from "@/features/shop";
 import { ListCard, ListRow } from "@/ui";
-import { router } from "expo-router";
 import MapPin from "lucide-react-native/icons/map-pin";
-import ReceiptText from "lucide-react-native/icons/receipt-text";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import Store from "lucide-react-native/icons/store";
 import type { ReactNode } from "react";
@@ -34,14 +32,6 @@ export function OrderDetailsCard({ order }: { order: Order }): ReactNode {
           icon={ShieldAlert}
           title="Your allergies"
           subtitle={capitaliseFirstLetter(formatAllergens(order.allergies))}
-        />
-      )}
-      {hasReceipt(order) && (
-        <ListRow
-          icon={ReceiptText}
-          title="Receipt"
-          subtitle="With the allergens in each dish"
-          onPress={() => router.push(`/receipt/${order.id}`)}
         />
       )}
     </ListCard>

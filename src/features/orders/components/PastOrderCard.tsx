@@ -1,6 +1,6 @@
-import { formatPence } from "@/domain/money";
 import type { Order } from "@/domain/orders";
-import { describeOrderStatus, describePayment, formatLineTitle } from "@/domain/receipts";
+import { describeOrderStatus, describePayment, formatItemCountAndAmount } from "@/domain/receipts";
+import { formatItemNames } from "@/domain/reorder";
 import { formatRelativeDay } from "@/domain/schedule";
 import { useNow, useShopSettings } from "@/features/shop";
 import { Badge, Card, Divider, Text } from "@/ui";
@@ -31,7 +31,7 @@ export function PastOrderCard({ order }: { order: Order }): ReactNode {
             />
           </View>
           <Text variant="small" color="muted" numberOfLines={2}>
-            {order.lines.map(formatLineTitle).join(", ")}
+            {formatItemNames(order.lines)}
           </Text>
         </View>
       </Pressable>
@@ -39,7 +39,9 @@ export function PastOrderCard({ order }: { order: Order }): ReactNode {
       <Divider />
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <Text variant="bodyStrong">{formatPence(order.totalPence)}</Text>
+          <Text variant="bodyStrong">
+            {formatItemCountAndAmount(order.lines, order.totalPence)}
+          </Text>
           <Text
             variant="small"
             color="muted"

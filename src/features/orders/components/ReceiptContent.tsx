@@ -50,9 +50,11 @@ export function ReceiptContent({ order }: { order: Order }): ReactNode {
         <View className="flex-row items-center gap-3">
           <Logo />
           <View className="flex-1">
-            <Text role="heading" variant="subheading">{`Lantern Lane order ${order.number}`}</Text>
+            <Text role="heading" variant="subheading">
+              Lantern Lane
+            </Text>
             <Text variant="caption" color="muted">
-              {receipt.shopContact}
+              {receipt.shopContactLines.join("\n")}
             </Text>
           </View>
         </View>

@@ -1,8 +1,6 @@
-import { sumQuantities } from "@/domain/basket";
-import { formatPence } from "@/domain/money";
 import type { Order } from "@/domain/orders";
+import { formatItemCountAndAmount } from "@/domain/receipts";
 import { formatItemNames } from "@/domain/reorder";
-import { formatCount } from "@/domain/text";
 import { Card, Text } from "@/ui";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -23,10 +21,12 @@ function ReorderOffer({ order }: { order: Order }): ReactNode {
           <Text role="heading" variant="subheading">
             Order again
           </Text>
-          <Text variant="small" color="muted" numberOfLines={1}>
+          <Text variant="small" color="muted" numberOfLines={2}>
             {formatItemNames(plan.lines)}
           </Text>
-          <Text variant="smallStrong">{`${formatCount(sumQuantities(plan.lines), "item")} · ${formatPence(plan.subtotalPence)}`}</Text>
+          <Text variant="smallStrong">
+            {formatItemCountAndAmount(plan.lines, plan.subtotalPence)}
+          </Text>
         </View>
         <ReorderButton order={order} size="compact" />
       </View>
