@@ -87,6 +87,11 @@ module.exports = defineConfig([
         {
           paths: [
             {
+              name: "@shopify/flash-list",
+              importNames: ["FlashList"],
+              message: "Use List from @/ui.",
+            },
+            {
               name: "lucide-react-native",
               allowTypeImports: true,
               message: "The barrel adds 2 MB. Import lucide-react-native/icons/<name>.",

@@ -30,6 +30,8 @@ function createScreenProject(platform) {
       ...sourceAlias,
       "^lucide-react-native/icons/(.*)$":
         "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+      // The source, as in Metro. The worklets of the CommonJS build load every native module.
+      "^@gorhom/bottom-sheet$": "<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts",
       // expo-router's testing library installs this mock, which crashes the bottom sheet.
       "^react-native-reanimated/mock$": "<rootDir>/dev/testing/actualReanimated.js",
     },

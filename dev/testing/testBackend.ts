@@ -3,10 +3,12 @@ import "./silenceDebugLogs";
 import type { Role } from "@/domain/accounts";
 import { createApiClient, type ApiClient } from "@/services/apiClient";
 import axios from "axios";
-import express, { type RequestHandler } from "express";
+import express from "express";
+import type { Request } from "firebase-functions/https";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import type { AddressInfo } from "node:net";
+import pTimeout from "p-timeout";
 import { createFunctions } from "../../functions/src/createFunctions";
 import type { Dependencies } from "../../functions/src/dependencies";
 import {
@@ -24,6 +26,8 @@ import {
   createFakeAccountDependencies,
   type FakeAccountDependencies,
 } from "./fakeAccountDependencies";
+
+const DRAIN_TIMEOUT_MS = 5000;
 
 export type TestBackend = DevDependencies &
   FakeAccountDependencies & {
@@ -67,8 +71,11 @@ export async function startTestBackend(): Promise<TestBackend> {
   const dependencies: Dependencies = { ...fakes };
   const { api, photos, reconcileOrders } = createFunctions(() => dependencies);
   const httpFunctions = { api, photos, paymentPage: createPaymentPage(fakes.paymentGateway) };
+  const invocations: unknown[] = [];
   for (const [name, httpFunction] of Object.entries(httpFunctions)) {
-    application.use(`/${name}`, httpFunction as unknown as RequestHandler);
+    application.use(`/${name}`, (request, response) => {
+      invocations.push(httpFunction(request as Request, response));
+    });
   }
 
   return {
@@ -83,6 +90,11 @@ export async function startTestBackend(): Promise<TestBackend> {
       reconcileOrders.run({ scheduleTime: fakes.clock.getNow().toISOString() }),
     async stop() {
       server.close().closeAllConnections();
+      // A handler that is still running would fail on the terminated client.
+      await pTimeout(Promise.allSettled(invocations), {
+        milliseconds: DRAIN_TIMEOUT_MS,
+        message: false,
+      });
       await firestore.terminate();
       await axios.delete(
         `http://${LOOPBACK_HOST}:${PORTS.firestore}/emulator/v1/projects/${projectId}/databases/(default)/documents`,

@@ -12,6 +12,7 @@ export { FormTextField } from "./FormTextField";
 export { playSuccessHaptic, playTapHaptic } from "./haptics";
 export { Icon } from "./Icon";
 export { IconButton } from "./IconButton";
+export { List } from "./List";
 export { ListRow } from "./ListRow";
 export { Logo } from "./Logo";
 export { navigateBack } from "./navigateBack";

@@ -1,6 +1,6 @@
 import type { Category, MenuIndex, MenuItem } from "@/domain/menu";
-import { Text, usePullToRefresh } from "@/ui";
-import { FlashList, type FlashListRef, type ViewToken } from "@shopify/flash-list";
+import { List, Text, usePullToRefresh } from "@/ui";
+import type { FlashListRef, ViewToken } from "@shopify/flash-list";
 import { router, useLocalSearchParams, useScrollToTop } from "expo-router";
 import {
   useEffect,
@@ -92,7 +92,7 @@ export function MenuList({ categories, menuIndex, filterKey, onRefresh }: Props)
         selectedCategoryId={selectedCategory?.id}
         onSelect={jumpToCategory}
       />
-      <FlashList
+      <List
         ref={listRef}
         data={rows}
         renderItem={renderRow}
