@@ -2,6 +2,7 @@ import { useNow, useShopSettings } from "@/features/shop";
 import {
   EmptyState,
   ErrorNotice,
+  List,
   navigateBack,
   QueryContent,
   Screen,
@@ -13,7 +14,6 @@ import {
   usePullToRefresh,
   useSearchText,
 } from "@/ui";
-import { FlashList } from "@shopify/flash-list";
 import History from "lucide-react-native/icons/history";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
@@ -86,7 +86,7 @@ function HistoryResults(props: ResultsProps): ReactNode {
         orders.length === 0 ? (
           <EmptyHistory {...props} />
         ) : (
-          <FlashList
+          <List
             data={orders}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <HistoryRow order={item} now={now} timezone={timezone} />}

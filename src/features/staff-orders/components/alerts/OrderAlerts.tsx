@@ -38,7 +38,7 @@ export function CookingDueAlert({ orders }: Props): ReactNode {
     <AlertBanner
       icon={CalendarClock}
       title={`Time to cook order ${order.number}${formatBacklog(orders)}`}
-      message="It has joined the Accepted column."
+      message="It's now in Accepted."
       action={{ label: "Dismiss", onPress: () => dismissAlert("cookingDue", order.id) }}
       onPress={() => openOrder(order)}
     />

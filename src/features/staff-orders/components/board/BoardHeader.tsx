@@ -15,16 +15,17 @@ import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import { useState, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { useIsPollFailing } from "../../hooks/useBoardQuery";
+import { useBoardQuery, useIsPollFailing } from "../../hooks/useBoardQuery";
 
 /** In a narrower window a labelled pause button would wrap onto a second row. */
 const MIN_LABELLED_BUTTON_WIDTH = 385;
 
 function BoardStatusBadge({ now }: { now: Date }): ReactNode {
   const settings = useShopQuery().data?.settings;
+  const { isPending } = useBoardQuery();
   const isPollFailing = useIsPollFailing();
   if (isPollFailing) return <Badge tone="danger" label="Offline" />;
-  if (!settings) return null;
+  if (!settings || isPending) return null;
 
   const { state } = getShopStatus(settings, now);
   if (state === "closed") return <Badge label="Closed" />;

@@ -1,5 +1,4 @@
 import { formatAllergens } from "@/domain/allergens";
-import { formatInlineTime } from "@/domain/board";
 import { formatPence } from "@/domain/money";
 import type { Order } from "@/domain/orders";
 import { capitaliseFirstLetter } from "@/domain/text";
@@ -22,10 +21,10 @@ function PaymentBadge({ order }: { order: Order }): ReactNode {
   return <Badge label={`${capitaliseFirstLetter(order.paymentMethod)} ${total}`} />;
 }
 
-type Props = { order: Order; now: Date; timezone: string };
+type Props = { order: Order; slotTime: string | null };
 
-export function OrderBadges({ order, now, timezone }: Props): ReactNode {
-  const { allergies, scheduledFor, status } = order;
+export function OrderBadges({ order, slotTime }: Props): ReactNode {
+  const { allergies, status } = order;
   // These statuses share a column with another.
   const showsStatus = status === "preparing" || status === "completed";
   return (
@@ -34,12 +33,8 @@ export function OrderBadges({ order, now, timezone }: Props): ReactNode {
         <Badge tone="danger" icon={ShieldAlert} label={`Allergy: ${formatAllergens(allergies)}`} />
       )}
       {showsStatus && <Badge tone="info" label={getStaffStatusLabel(order)} />}
-      {scheduledFor !== null && (
-        <Badge
-          tone="warning"
-          icon={CalendarClock}
-          label={`Scheduled for ${formatInlineTime(scheduledFor, now, timezone)}`}
-        />
+      {slotTime !== null && (
+        <Badge tone="warning" icon={CalendarClock} label={`Scheduled for ${slotTime}`} />
       )}
       <PaymentBadge order={order} />
     </View>

@@ -1,85 +1,30 @@
-import { describeOrderTiming, formatInlineTime, isCookingDeferred } from "@/domain/board";
-import { getCookingDueAt, type Order } from "@/domain/orders";
-import { FULFILMENT_DISPLAY } from "@/features/shop";
-import { Icon, MOTION_DURATION_MS, Text, TONES } from "@/ui";
-import { clsx } from "clsx";
+import {
+  canMeetSlot,
+  describeOrderTiming,
+  formatInlineTime,
+  isCookingDeferred,
+} from "@/domain/board";
+import { getCookingDueAt, suggestReadyAt, type Order } from "@/domain/orders";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
-import Animated, { FadeIn } from "react-native-reanimated";
-import { openOrder } from "../../navigation";
 import { getOrderTone } from "../../orderDisplay";
-import { NextStepButton } from "../NextStepButton";
-import { OrderBadges } from "./OrderBadges";
-import { OrderCardLines } from "./OrderCardLines";
-import { QuickAcceptButton } from "./QuickAcceptButton";
+import { OrderCardView } from "./OrderCardView";
 
 type Props = { order: Order; now: Date; timezone: string };
 
-function CardHeader({ order, now, timezone }: Props): ReactNode {
-  const tone = getOrderTone(order, now);
-  const { color } = TONES[tone];
-  // The neutral tint is also the colour of a tablet's columns.
-  const backgroundClass = tone === "neutral" ? "bg-border" : TONES[tone].backgroundClass;
-  const fulfilment = FULFILMENT_DISPLAY[order.fulfilment];
-  return (
-    <View
-      className={clsx(
-        "flex-row flex-wrap items-center justify-between gap-x-2 px-3 py-2",
-        backgroundClass,
-      )}
-    >
-      <View className="shrink flex-row flex-wrap items-center gap-x-1.5">
-        <Text variant="heading" color={color}>
-          {order.number}
-        </Text>
-        <Icon icon={fulfilment.icon} size={17} color={color} />
-        <Text variant="smallStrong" color={color}>
-          {fulfilment.label}
-        </Text>
-      </View>
-      <Text variant="smallStrong" color={color}>
-        {describeOrderTiming(order, now, timezone)}
-      </Text>
-    </View>
-  );
-}
-
-function CardAction({ order, now, timezone }: Props): ReactNode {
-  if (order.status === "placed")
-    return <QuickAcceptButton order={order} now={now} timezone={timezone} />;
-
-  // Starting early cannot be undone, so only the order's own screen offers it.
-  const cookingDueAt = getCookingDueAt(order);
-  if (cookingDueAt && isCookingDeferred(order, now)) {
-    return (
-      <Text
-        variant="small"
-        color="muted"
-      >{`Cook from ${formatInlineTime(cookingDueAt, now, timezone)}`}</Text>
-    );
-  }
-  return <NextStepButton order={order} variant="secondary" />;
-}
-
+/** Reduces `now` to strings, so that a clock tick re-renders only the cards whose text changes. */
 export function OrderCard({ order, now, timezone }: Props): ReactNode {
+  const formatTime = (instant: Date | string | null): string | null =>
+    instant === null ? null : formatInlineTime(instant, now, timezone);
   return (
-    <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)}>
-      <View
-        role="group"
-        aria-label={`Order ${order.number}`}
-        className="mb-3 overflow-hidden rounded-card border border-border bg-surface"
-      >
-        <Pressable role="button" onPress={() => openOrder(order)} className="active:opacity-70">
-          <CardHeader order={order} now={now} timezone={timezone} />
-          <View className="gap-2 px-3 py-2.5">
-            <OrderCardLines order={order} />
-            <OrderBadges order={order} now={now} timezone={timezone} />
-          </View>
-        </Pressable>
-        <View className="px-3 pb-3">
-          <CardAction order={order} now={now} timezone={timezone} />
-        </View>
-      </View>
-    </Animated.View>
+    <OrderCardView
+      order={order}
+      tone={getOrderTone(order, now)}
+      timingText={describeOrderTiming(order, now, timezone)}
+      slotTime={formatTime(order.scheduledFor)}
+      slotReadyTime={canMeetSlot(order, now) ? formatTime(suggestReadyAt(order, now)) : null}
+      deferredCookingTime={
+        isCookingDeferred(order, now) ? formatTime(getCookingDueAt(order)) : null
+      }
+    />
   );
 }

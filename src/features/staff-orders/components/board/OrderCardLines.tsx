@@ -10,7 +10,7 @@ function CardLine({ line }: { line: OrderLine }): ReactNode {
   const options = listKitchenOptionLabels(line).join(", ");
   return (
     <View className="flex-row gap-1">
-      <Text className="min-w-6">{`${line.quantity} ×`}</Text>
+      <Text className="min-w-6 text-right">{`${line.quantity} ×`}</Text>
       <View className="flex-1">
         <Text>{line.nameSnapshot}</Text>
         {options !== "" && (

@@ -1,7 +1,6 @@
 import type { Order } from "@/domain/orders";
 import { useShopSettings } from "@/features/shop";
-import { usePullToRefresh } from "@/ui";
-import { FlashList } from "@shopify/flash-list";
+import { List, usePullToRefresh } from "@/ui";
 import { useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { refreshBoard } from "../../orderQueries";
@@ -19,7 +18,7 @@ export function OrderCardList({
   const queryClient = useQueryClient();
   const refreshProps = usePullToRefresh(() => refreshBoard(queryClient));
   return (
-    <FlashList
+    <List
       data={orders}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <OrderCard order={item} now={now} timezone={timezone} />}

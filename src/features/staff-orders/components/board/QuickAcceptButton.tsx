@@ -1,4 +1,3 @@
-import { canMeetSlot, formatInlineTime } from "@/domain/board";
 import { suggestReadyAt, type Order } from "@/domain/orders";
 import { useServerClock } from "@/features/shop";
 import { Button } from "@/ui";
@@ -6,10 +5,10 @@ import type { ReactNode } from "react";
 import { useOrderAcceptance } from "../../hooks/useOrderAcceptance";
 import { openOrder } from "../../navigation";
 
-type Props = { order: Order; now: Date; timezone: string };
+type Props = { order: Order; slotReadyTime: string | null };
 
 /** Accepts with the suggested ready time. An order with declared allergies is opened instead. */
-export function QuickAcceptButton({ order, now, timezone }: Props): ReactNode {
+export function QuickAcceptButton({ order, slotReadyTime }: Props): ReactNode {
   const { getNow } = useServerClock();
   const { acceptOrder, isPending } = useOrderAcceptance(order);
   if (order.allergies.length > 0) {
@@ -22,9 +21,8 @@ export function QuickAcceptButton({ order, now, timezone }: Props): ReactNode {
     );
   }
 
-  const label = canMeetSlot(order, now)
-    ? `Accept · ready ${formatInlineTime(suggestReadyAt(order, now), now, timezone)}`
-    : `Accept · ready in ${order.prepMinutes} min`;
+  const readyText = slotReadyTime ?? `in ${order.prepMinutes} min`;
+  const label = `Accept · ready ${readyText}`;
   return (
     <Button
       label={label}

@@ -14,11 +14,17 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { getOrderTone, getStaffStatusLabel } from "../../orderDisplay";
 
+const HANDOVER_LABELS = {
+  collection: "Waiting for collection",
+  delivery: "Waiting for the driver",
+};
+
 export function StatusNotice({ order }: { order: Order }): ReactNode {
   const now = useNow();
   const { timezone } = useShopSettings();
   const { color, backgroundClass } = TONES[getOrderTone(order, now)];
-  const statusLabel = getStaffStatusLabel(order);
+  const statusLabel =
+    order.status === "ready" ? HANDOVER_LABELS[order.fulfilment] : getStaffStatusLabel(order);
   useAnnouncement(`Order ${order.number}: ${statusLabel}`);
   return (
     <View className={clsx("gap-0.5 rounded-card px-3.5 py-3", backgroundClass)}>

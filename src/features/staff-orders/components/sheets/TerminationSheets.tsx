@@ -88,7 +88,7 @@ export function NoShowSheet(props: Props): ReactNode {
   const { applyChange, isPending, error } = useTermination(props);
   return (
     <ConfirmationSheet
-      title={`Is order ${order.number} a no-show?`}
+      title={`Order ${order.number}: no-show?`}
       message="This cancels the order with no refund, and we'll tell the customer. Try calling them first."
       confirmLabel="Mark as no-show"
       cancelLabel="Keep waiting"
