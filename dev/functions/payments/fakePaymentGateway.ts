@@ -1,4 +1,4 @@
-import type { Firestore, Transaction } from "firebase-admin/firestore";
+import { GrpcStatus, type Firestore } from "firebase-admin/firestore";
 import { readDocument, readDocuments } from "../../../functions/src/documents";
 import {
   PaymentRefusedError,
@@ -28,23 +28,29 @@ function createRefusal(action: string, { paymentRef, state }: LedgerEntry): Paym
   return new PaymentRefusedError(`${action} refused: paymentRef=${paymentRef}, state=${state}`);
 }
 
+function hasGrpcStatus(error: unknown, status: GrpcStatus): boolean {
+  return (error as { code?: unknown }).code === status;
+}
+
 export function createFakePaymentGateway(
   firestore: Firestore,
   paymentPageUrl: string,
 ): FakePaymentGateway {
   const ledger = getLedgerCollection(firestore);
 
-  async function requireEntry(paymentRef: string, transaction?: Transaction): Promise<LedgerEntry> {
-    const entry = await readDocument(ledger.doc(paymentRef), ledgerEntrySchema, transaction);
-    if (!entry) throw new PaymentRefusedError(`Unknown payment: paymentRef=${paymentRef}`);
-    return entry;
-  }
-
-  function updateEntry(paymentRef: string, getChanges: EntryUpdater): Promise<void> {
-    return firestore.runTransaction(async (transaction) => {
-      const entry = await requireEntry(paymentRef, transaction);
-      transaction.set(ledger.doc(paymentRef), { ...entry, ...getChanges(entry) });
-    });
+  // Not a transaction: the emulator takes about as long as the gateway timeout to resolve a conflict.
+  async function updateEntry(paymentRef: string, getChanges: EntryUpdater): Promise<void> {
+    const snapshot = await ledger.doc(paymentRef).get();
+    const entry = ledgerEntrySchema.parse(snapshot.data());
+    try {
+      await snapshot.ref.update(
+        { ...entry, ...getChanges(entry) },
+        { lastUpdateTime: snapshot.updateTime },
+      );
+    } catch (error) {
+      if (!hasGrpcStatus(error, GrpcStatus.FAILED_PRECONDITION)) throw error;
+      await updateEntry(paymentRef, getChanges);
+    }
   }
 
   function updateEntryOnce(
@@ -74,15 +80,17 @@ export function createFakePaymentGateway(
         refunds: [],
         idempotencyKeys: [],
       };
-      await firestore.runTransaction(async (transaction) => {
-        const { exists } = await transaction.get(ledger.doc(paymentRef));
-        if (!exists) transaction.create(ledger.doc(paymentRef), entry);
-      });
+      try {
+        await ledger.doc(paymentRef).create(entry);
+      } catch (error) {
+        if (!hasGrpcStatus(error, GrpcStatus.ALREADY_EXISTS)) throw error;
+      }
       return { paymentRef, paymentUrl: `${paymentPageUrl}/${paymentRef}` };
     },
 
     async getPaymentStatus(paymentRef) {
-      const { state, refunds } = await requireEntry(paymentRef);
+      const snapshot = await ledger.doc(paymentRef).get();
+      const { state, refunds } = ledgerEntrySchema.parse(snapshot.data());
       return { state, refundIds: refunds.map(({ refundId }) => refundId) };
     },
 
