@@ -51,7 +51,14 @@ export function createFirebaseAuthentication(auth: Auth): Authentication {
       }),
     async getIdToken(forceRefresh) {
       await auth.authStateReady();
-      return auth.currentUser?.getIdToken(forceRefresh) ?? null;
+      try {
+        return (await auth.currentUser?.getIdToken(forceRefresh)) ?? null;
+      } catch (error) {
+        // The SDK keeps a session whose refresh token is invalid, and every call would then fail.
+        if ((error as AuthError).code !== "auth/invalid-refresh-token") throw error;
+        await signOut(auth);
+        return null;
+      }
     },
     async signInWithCustomToken(customToken) {
       await signInWithCustomToken(auth, customToken).catch(throwSignInError);

@@ -4,6 +4,7 @@ import * as logger from "firebase-functions/logger";
 import type { SignedInContext } from "../api/handlerTypes";
 import { getSignInStateReference } from "../auth/signInStateStore";
 import { anonymiseOrders, hasOrderInProgress } from "../orders/customerOrders";
+import { deletePushToken, listPushDevices } from "../push/pushTokenStore";
 import { ensureProfile, getProfileReference, hasOtherManager } from "./profileStore";
 
 /**
@@ -53,8 +54,8 @@ async function revokeAppleToken(
 async function deleteUserData(context: SignedInContext, { uid, email }: UserRecord): Promise<void> {
   const { firestore } = context;
   await anonymiseOrders(context, uid);
-  const pushTokens = await firestore.collection("pushTokens").where("userId", "==", uid).get();
-  await Promise.all(pushTokens.docs.map(({ ref }) => ref.delete()));
+  const devices = await listPushDevices(firestore, uid);
+  await Promise.all(devices.map(({ token }) => deletePushToken(firestore, token)));
   if (email) await getSignInStateReference(context, email).delete();
   await firestore.recursiveDelete(getProfileReference(firestore, uid));
 }

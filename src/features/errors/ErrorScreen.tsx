@@ -12,7 +12,9 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   useEffect(() => void reportError(api, error, "render"), [api, error]);
 
   function returnToHome(): void {
-    router.dismissTo("/");
+    // A tab has no stack to dismiss.
+    if (router.canDismiss()) router.dismissTo("/");
+    else router.navigate("/");
     void retry();
   }
 

@@ -1,5 +1,5 @@
-import { hasRole, type Profile, type Role } from "@/domain/accounts";
-import { formatAllergens } from "@/domain/allergens";
+import { hasRole, type Role } from "@/domain/accounts";
+import { formatAllergens, type Allergen } from "@/domain/allergens";
 import { capitaliseFirstLetter } from "@/domain/text";
 import { useProfileQuery } from "@/features/auth";
 import { NotificationToggleRow } from "@/features/notifications";
@@ -11,8 +11,8 @@ import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import { useEffect, type ReactNode } from "react";
 import { ProfileCard } from "./ProfileCard";
 
-function describeAllergies({ allergies }: Profile): string {
-  return allergies.length > 0 ? capitaliseFirstLetter(formatAllergens(allergies)) : "None saved";
+function describeAllergies(allergies: Allergen[] = []): string {
+  return capitaliseFirstLetter(formatAllergens(allergies)) || "Tell us once, for every order";
 }
 
 function ProfileSummary(): ReactNode {
@@ -51,7 +51,6 @@ export function AccountOverview({ role }: { role: Role }): ReactNode {
         <ListCard>
           <ListRow
             icon={ChefHat}
-            color="brand"
             title="Staff mode"
             subtitle={
               role === "manager"
@@ -72,7 +71,7 @@ export function AccountOverview({ role }: { role: Role }): ReactNode {
         <ListRow
           icon={ShieldAlert}
           title="Allergies"
-          subtitle={profile && describeAllergies(profile)}
+          subtitle={describeAllergies(profile?.allergies)}
           onPress={() => router.push("/allergies")}
         />
         <NotificationToggleRow />

@@ -36,8 +36,8 @@ export function useAccountDeletion(): UseMutationResult<void, Error, void> {
     async mutationFn() {
       const result = await requestDeletion(services);
       if (!result) return;
-      router.dismissTo("/account");
       await services.authentication.signOut();
+      router.dismissTo("/account");
       showToast(
         result.needsManualAppleRevocation
           ? `${DELETED_MESSAGE} ${APPLE_REVOCATION_ADVICE}`

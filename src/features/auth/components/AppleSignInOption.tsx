@@ -1,5 +1,5 @@
 import { useServices } from "@/providers";
-import { Button, Divider, ErrorNotice, Text } from "@/ui";
+import { Button, ErrorNotice, Text } from "@/ui";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { AppleSignInMutation } from "../hooks/useAppleSignIn";
@@ -10,17 +10,6 @@ export function AppleSignInOption({ mutation }: { mutation: AppleSignInMutation 
   if (!isAvailable) return null;
   return (
     <>
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Divider />
-        </View>
-        <Text variant="small" color="muted">
-          or
-        </Text>
-        <View className="flex-1">
-          <Divider />
-        </View>
-      </View>
       {mutation.isPending ? (
         <Button
           variant="secondary"
@@ -32,6 +21,13 @@ export function AppleSignInOption({ mutation }: { mutation: AppleSignInMutation 
         <SignInButton onPress={mutation.mutate} />
       )}
       <ErrorNotice error={mutation.error} />
+      <View className="flex-row items-center gap-3">
+        <View className="h-px flex-1 bg-border" />
+        <Text variant="small" color="muted">
+          or use your email
+        </Text>
+        <View className="h-px flex-1 bg-border" />
+      </View>
     </>
   );
 }

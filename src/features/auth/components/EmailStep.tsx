@@ -58,9 +58,9 @@ export function EmailStep({ initialEmail, onCodeRequested, children }: Props): R
     >
       <ConnectivityBanner message="Signing in needs a connection." />
       <SignInHeading title="Sign in">
-        We&apos;ll email you a code, so there&apos;s no password to remember. New here? This creates
-        your account.
+        There&apos;s no password to remember. New here? Signing in creates your account.
       </SignInHeading>
+      {children}
       <FormTextField
         control={control}
         name="email"
@@ -73,7 +73,6 @@ export function EmailStep({ initialEmail, onCodeRequested, children }: Props): R
         returnKeyType="send"
         onSubmitEditing={() => submitEmail()}
       />
-      {children}
       <TextButton
         label="How we use your data"
         color="muted"

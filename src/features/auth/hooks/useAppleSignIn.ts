@@ -18,15 +18,18 @@ export function useAppleSignIn(): AppleSignInMutation {
     await invalidateCalls(queryClient, ["getProfile"]);
   }
 
-  return useMutation({
-    async mutationFn() {
-      const credential = await appleSignIn.requestCredential();
-      if (!credential) return;
-      await authentication.signInWithApple(credential);
-      if (credential.fullName) await saveNameIfMissing(credential.fullName);
-    },
-    onError(error) {
-      if (!(error instanceof ApiError)) void reportError(api, error, "exception");
-    },
-  });
+  async function signIn(): Promise<void> {
+    const credential = await appleSignIn.requestCredential();
+    if (!credential) return;
+    await authentication.signInWithApple(credential);
+    if (credential.fullName) await saveNameIfMissing(credential.fullName);
+  }
+
+  function handleFailure(error: unknown): never {
+    if (error instanceof ApiError) throw error;
+    void reportError(api, error, "exception");
+    throw new ApiError("internal", "Apple sign-in didn't work. Try again, or use your email.");
+  }
+
+  return useMutation({ mutationFn: () => signIn().catch(handleFailure) });
 }

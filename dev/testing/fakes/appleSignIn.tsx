@@ -1,5 +1,5 @@
 import type { AppleCredential, AppleSignIn } from "@/services/appleSignIn";
-import { FakeAppleButton } from "../../services/FakeAppleButton";
+import { Button } from "react-native";
 
 export const FAKE_APPLE_CREDENTIAL: AppleCredential = {
   identityToken: "fake-identity-token",
@@ -11,7 +11,9 @@ export const FAKE_APPLE_CREDENTIAL: AppleCredential = {
 export function createFakeAppleSignIn(overrides: Partial<AppleSignIn> = {}): AppleSignIn {
   return {
     isAvailable: true,
-    SignInButton: FakeAppleButton,
+    SignInButton: ({ onPress }) => (
+      <Button title="Apple" aria-label="Continue with Apple" onPress={() => onPress()} />
+    ),
     requestCredential: async () => FAKE_APPLE_CREDENTIAL,
     ...overrides,
   };
