@@ -33,7 +33,7 @@ type TabHeaderProps = { title: string; badge?: ReactNode; trailing?: ReactNode }
 /** The large-title header of a tab's screen. */
 export function TabHeader({ title, badge, trailing }: TabHeaderProps): ReactNode {
   return (
-    <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-2">
+    <View className="min-h-16 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-4 py-2">
       <View className="flex-row items-center gap-3">
         <Text role="heading" variant="title">
           {title}

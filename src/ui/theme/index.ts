@@ -1,4 +1,5 @@
-import { useColorScheme } from "react-native";
+import { Appearance } from "react-native";
+import { create } from "zustand";
 import tokens from "./tokens.json";
 
 export type ColorToken = keyof typeof tokens.colors.light;
@@ -8,9 +9,14 @@ export const MOTION_DURATION_MS = 200;
 export const FLOATING_SHADOW = { boxShadow: "0 4px 16px rgba(12, 10, 9, 0.18)" };
 export const RAISED_SHADOW = { boxShadow: "0 1px 4px rgba(12, 10, 9, 0.12)" };
 
+// One listener serves every text and icon, where `useColorScheme` would add one for each.
+const useAppearanceStore = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useAppearanceStore.setState({ colorScheme }));
+
 /** Returns the colour values, for the props that do not take a class name. */
 export function useColors(): Record<ColorToken, string> {
-  return useColorScheme() === "dark" ? tokens.colors.dark : tokens.colors.light;
+  const { colorScheme } = useAppearanceStore();
+  return colorScheme === "dark" ? tokens.colors.dark : tokens.colors.light;
 }
 
 /** Pairs of a text colour and its tinted background. */
