@@ -50,3 +50,9 @@ test("rejects files that lack the shop's postcode", async () => {
     "no location for the shop: postcode=LW1 1AA",
   );
 });
+
+test("centres the area exactly on the shop's postcode", async () => {
+  const { bounds, districts } = await readArea([SHOP_LINE]);
+
+  expect(districts.LW1["1AA"]).toEqual([bounds.centre.lat, bounds.centre.lng]);
+});

@@ -25,7 +25,7 @@ function roundDegrees(degrees: number): number {
 }
 
 export function createPostcodeArea(
-  bounds: AreaBounds,
+  { centre, radiusM }: AreaBounds,
   coordinatesByPostcode: Iterable<[postcode: string, Coordinates]>,
 ): PostcodeArea {
   const districts: PostcodeArea["districts"] = {};
@@ -34,5 +34,7 @@ export function createPostcodeArea(
     districts[district] ??= {};
     districts[district][inwardCode] = [roundDegrees(lat), roundDegrees(lng)];
   }
-  return { bounds, districts };
+  // Rounded alike, the centre equals the coordinates of the shop's postcode.
+  const roundedCentre = { lat: roundDegrees(centre.lat), lng: roundDegrees(centre.lng) };
+  return { bounds: { centre: roundedCentre, radiusM }, districts };
 }
