@@ -55,7 +55,7 @@ export function AddressEditorScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title={isNew ? "New address" : "Edit address"} fallbackHref="/addresses" />
-      <ConnectivityBanner message="Postcodes can't be checked just now." className="mx-4 mb-2" />
+      <ConnectivityBanner message="We can't check postcodes." className="mx-4 mb-2" />
       <AddressesLoader skeleton={<EditorSkeleton />}>
         {(addresses) => {
           if (!isDeliveryOffered) return <CollectionOnlyState />;

@@ -52,7 +52,7 @@ export function AddressCard({ address }: { address: Address }): ReactNode {
         <View className="mr-3 h-9 w-9 items-center justify-center rounded-full bg-brand-tint">
           <Icon icon={ICONS_BY_LABEL.get(label) ?? MapPin} size={18} color="brand" />
         </View>
-        <Text role="heading" variant="subheading" className="flex-1">
+        <Text role="heading" variant="bodyStrong" numberOfLines={2} className="flex-1">
           {label}
         </Text>
         <IconButton

@@ -26,7 +26,7 @@ import { PostcodeField } from "./PostcodeField";
 
 function findDisabledReason(result: GeocodeResult | undefined, isOffline: boolean): string | null {
   if (isOffline) return "Reconnect to save this address.";
-  if (result?.status === "not_found") return "We need a postcode we can find.";
+  if (result?.status === "not_found") return "Correct the postcode to save this address.";
   if (result?.coordinates === null) return "This address is too far away to save.";
   return null;
 }
@@ -96,7 +96,7 @@ export function AddressForm({ addressId, defaultValues, isNew }: Props): ReactNo
         control={control}
         name="notes"
         label="Notes for the driver (optional)"
-        placeholder="Blue door, ring the top bell"
+        placeholder="e.g. Blue door, ring the top bell"
         multiline
       />
       <LabelField

@@ -42,7 +42,7 @@ export function LabelField({ control, onSelect }: Props): ReactNode {
           control={control}
           name="label"
           label="Name for this address"
-          placeholder="Mum's house"
+          placeholder="e.g. Mum's house"
           className="mt-2"
         />
       )}

@@ -1,5 +1,5 @@
 import { normalisePostcode, type AddressInput } from "@/domain/delivery";
-import { Button, Text, TextField, FieldError, useAnnouncement } from "@/ui";
+import { Button, Text, TextField, useAnnouncement } from "@/ui";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import type { ReactNode } from "react";
 import { useController, type Control } from "react-hook-form";
@@ -29,40 +29,36 @@ export function PostcodeField({ control, onSubmitEditing }: Props): ReactNode {
   }
 
   return (
-    <View className="gap-1.5">
-      <View className="flex-row flex-wrap items-end gap-2">
-        <TextField
-          ref={ref}
-          label="Postcode"
-          value={value}
-          autoComplete="postal-code"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          className="min-w-32 flex-1"
-          onChangeText={handleChangeText}
-          onBlur={handleBlur}
-          onSubmitEditing={onSubmitEditing}
+    <View className="gap-3">
+      {locationLookup.isOffered && (
+        <Button
+          variant="secondary"
+          size="compact"
+          icon={LocateFixed}
+          label="Use my location"
+          isLoading={locationLookup.isPending}
+          onPress={locationLookup.start}
         />
-        {locationLookup.isOffered && (
-          <Button
-            variant="secondary"
-            size="compact"
-            icon={LocateFixed}
-            label="Use my location"
-            className="my-[3px]"
-            isLoading={locationLookup.isPending}
-            onPress={locationLookup.start}
-          />
-        )}
-      </View>
-      <FieldError message={error?.message} />
+      )}
       {locationLookup.message ? (
         <Text variant="small" color="muted">
           {locationLookup.message}
         </Text>
       ) : null}
+      <TextField
+        ref={ref}
+        label="Postcode"
+        value={value}
+        errorMessage={error?.message}
+        autoComplete="postal-code"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onChangeText={handleChangeText}
+        onBlur={handleBlur}
+        onSubmitEditing={onSubmitEditing}
+      />
     </View>
   );
 }

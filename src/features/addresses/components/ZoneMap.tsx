@@ -76,7 +76,7 @@ function MapboxLayer({ token, theme, onTileError, ...overlay }: MapboxLayerProps
         />
       )}
       <Image
-        source={require("../../../../assets/mapbox-logo.svg")}
+        source={require("../../../../assets/mapbox-logo.png")}
         accessibilityLabel="Mapbox"
         style={styles.mapboxLogo}
       />

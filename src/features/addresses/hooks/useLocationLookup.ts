@@ -8,7 +8,7 @@ type LookupResult =
   | { status: "permission_denied" | "no_position" | "outside_area" };
 
 const MESSAGES: Record<LookupResult["status"], string> = {
-  found: "This is the nearest postcode to you. Check that it's yours.",
+  found: "We've filled in the nearest postcode. Check it's yours.",
   permission_denied: "No problem. Type your postcode instead.",
   no_position: "We couldn't find your location. Check that it's turned on, or type your postcode.",
   outside_area: "You don't seem to be near us right now. Type the postcode instead.",
