@@ -14,7 +14,7 @@ import { readOrder, writeOrderChange } from "./orderStore";
 import { requireSlotCapacity } from "./slotCapacity";
 import { addServerFields, type StoredOrder } from "./storedOrder";
 import { getUnansweredOrderIndexReference, readUnansweredOrders } from "./unansweredOrderIndex";
-import { createOrderChange, transitionOrder } from "./updateOrder";
+import { createOrderChange, transitionOrder } from "./orderUpdates";
 import { readPricingContext } from "./validateBasket";
 
 /** Checks the rules that concurrent orders could break, writes `order`, and returns those it supersedes. */

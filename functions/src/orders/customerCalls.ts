@@ -11,7 +11,7 @@ import {
   readOrderPage,
 } from "./orderStore";
 import { omitServerFields, type StoredOrder } from "./storedOrder";
-import { transitionOrder, updateOrder } from "./updateOrder";
+import { transitionOrder, commitOrderUpdate } from "./orderUpdates";
 
 async function requireOwnOrder(
   { firestore, caller }: SignedInContext,
@@ -61,7 +61,7 @@ export async function cancelOrder(
   { orderId }: ParsedCallInput<"cancelOrder">,
 ): Promise<Order> {
   await requireOwnOrder(context, orderId);
-  const cancelledOrder = await updateOrder(context, orderId, (order, now) =>
+  const cancelledOrder = await commitOrderUpdate(context, orderId, (order, now) =>
     order.terminationCause === "customer_cancellation"
       ? order
       : transitionOrder(order, "customer_cancellation", now),

@@ -6,7 +6,7 @@ import { attemptPaymentSync } from "../payments/syncPayment";
 import { getOrderCollection, queryOrdersInPhase } from "./orderStore";
 import type { StoredOrder } from "./storedOrder";
 import { getUnansweredOrderIndexReference } from "./unansweredOrderIndex";
-import { transitionOrder, updateOrder } from "./updateOrder";
+import { transitionOrder, commitOrderUpdate } from "./orderUpdates";
 
 const ANONYMISATION_CONCURRENCY = 20;
 
@@ -53,7 +53,7 @@ export async function anonymiseOrders(dependencies: Dependencies, userId: string
   const { firestore } = dependencies;
   const { docs } = await getOrderCollection(firestore).where("userId", "==", userId).select().get();
   await pLimit(ANONYMISATION_CONCURRENCY).map(docs, async ({ id }) =>
-    attemptPaymentSync(dependencies, await updateOrder(dependencies, id, anonymiseOrder)),
+    attemptPaymentSync(dependencies, await commitOrderUpdate(dependencies, id, anonymiseOrder)),
   );
   await getUnansweredOrderIndexReference(firestore, userId).delete();
 }

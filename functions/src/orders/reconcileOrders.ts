@@ -13,7 +13,7 @@ import { syncPayment } from "../payments/syncPayment";
 import { readSettings } from "../settings/settingsStore";
 import { getOrderCollection, queryOrdersInPhase } from "./orderStore";
 import type { StoredOrder } from "./storedOrder";
-import { transitionOrder, updateOrder } from "./updateOrder";
+import { transitionOrder, commitOrderUpdate } from "./orderUpdates";
 
 const RECONCILIATION_CONCURRENCY = 20;
 
@@ -38,7 +38,7 @@ async function reconcileOrder(
 ): Promise<void> {
   const { firestore, clock } = dependencies;
   // Timeouts commit before any gateway call, so they take effect during a gateway outage too.
-  const order = await updateOrder(dependencies, orderId, (currentOrder, now) =>
+  const order = await commitOrderUpdate(dependencies, orderId, (currentOrder, now) =>
     applyTimeouts(currentOrder, settings, now),
   );
   if (order.needsPaymentSync) await syncPayment(dependencies, order);

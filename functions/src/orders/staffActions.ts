@@ -15,7 +15,7 @@ import { attemptPaymentSync } from "../payments/syncPayment";
 import { createOrderNotFoundError } from "./orderStore";
 import { isVisibleToStaff } from "./staffQueries";
 import { omitServerFields } from "./storedOrder";
-import { transitionOrder, updateOrder, type OrderUpdater } from "./updateOrder";
+import { transitionOrder, commitOrderUpdate, type OrderUpdater } from "./orderUpdates";
 
 /**
  * Commits `applyAction` and syncs the payment. Each action returns the order unchanged when it
@@ -26,7 +26,7 @@ async function runStaffAction(
   orderId: string,
   applyAction: OrderUpdater,
 ): Promise<Order> {
-  const updatedOrder = await updateOrder(context, orderId, (order, now) => {
+  const updatedOrder = await commitOrderUpdate(context, orderId, (order, now) => {
     if (!isVisibleToStaff(order)) throw createOrderNotFoundError();
     return applyAction(order, now);
   });

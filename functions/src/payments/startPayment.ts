@@ -2,7 +2,7 @@ import { ApiError } from "@/domain/api";
 import { PAYMENT_RETURN_URL } from "@/domain/checkout";
 import type { Dependencies } from "../dependencies";
 import type { StoredOrder } from "../orders/storedOrder";
-import { updateOrder } from "../orders/updateOrder";
+import { commitOrderUpdate } from "../orders/orderUpdates";
 import { requirePaymentGateway } from "./gatewayAccess";
 
 /** Creates the payment of a committed order, and stores its `paymentRef` and `paymentUrl`. */
@@ -27,7 +27,7 @@ export async function startPayment(
     });
 
   // An order that was superseded meanwhile has lost its flag, and its new payment needs a release.
-  return updateOrder(dependencies, order.id, (currentOrder) =>
+  return commitOrderUpdate(dependencies, order.id, (currentOrder) =>
     currentOrder.paymentRef === null
       ? { ...currentOrder, paymentRef, paymentUrl, needsPaymentSync: true }
       : currentOrder,

@@ -3,7 +3,7 @@ import * as logger from "firebase-functions/logger";
 import type { Dependencies } from "../dependencies";
 import { readOrder } from "../orders/orderStore";
 import type { StoredOrder } from "../orders/storedOrder";
-import { transitionOrder, updateOrder } from "../orders/updateOrder";
+import { transitionOrder, commitOrderUpdate } from "../orders/orderUpdates";
 import { requirePaymentGateway } from "./gatewayAccess";
 import { getRequiredRefundPence, runGatewayActions, type PaymentOutcome } from "./gatewayActions";
 
@@ -51,7 +51,7 @@ export async function syncPayment(
       ? "pending"
       : await runGatewayActions(requirePaymentGateway(dependencies), order, order.paymentRef);
 
-  const currentOrder = await updateOrder(dependencies, order.id, (storedOrder, now) =>
+  const currentOrder = await commitOrderUpdate(dependencies, order.id, (storedOrder, now) =>
     storedOrder.revision === order.revision
       ? applyPaymentOutcome(storedOrder, outcome, now)
       : storedOrder,

@@ -38,7 +38,7 @@ export function createOrderChange(previousOrder: StoredOrder, nextOrder: StoredO
 }
 
 /** Changes an order in one transaction, so that exactly one of two conflicting changes succeeds. */
-export async function updateOrder(
+export async function commitOrderUpdate(
   dependencies: Dependencies,
   orderId: string,
   applyUpdate: OrderUpdater,
