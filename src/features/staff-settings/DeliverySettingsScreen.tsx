@@ -1,5 +1,9 @@
 import { getShopCoordinates, type AreaBounds } from "@/domain/delivery";
-import { deliverySettingsSchema, type ShopSettings } from "@/domain/settings";
+import {
+  deliverySettingsSchema,
+  getMaxDeliveryRadiusM,
+  type ShopSettings,
+} from "@/domain/settings";
 import { ChoiceRow, Notice } from "@/ui";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
@@ -40,11 +44,12 @@ function DeliveryUnavailableNotice({ settings: { postcode }, areaBounds }: Props
 
 function DeliverySettingsForm({ settings, areaBounds }: Props): ReactNode {
   const shop = getShopCoordinates(settings);
-  const canDeliver = shop !== null && areaBounds !== null;
+  const maxRadiusM = shop && areaBounds ? getMaxDeliveryRadiusM(shop, areaBounds) : 0;
+  const canDeliver = shop !== null && maxRadiusM > 0;
   // Delivery is preselected until the manager chooses collection only.
   const values = {
     deliveryEnabled: canDeliver && !settings.collectionOnlyConfirmed,
-    deliveryRadiusM: settings.deliveryRadiusM,
+    deliveryRadiusM: Math.min(settings.deliveryRadiusM, canDeliver ? maxRadiusM : Infinity),
     deliveryFeePence: settings.deliveryFeePence,
     freeDeliveryOverPence: settings.freeDeliveryOverPence,
     minOrderPence: settings.minOrderPence,
@@ -90,7 +95,7 @@ function DeliverySettingsForm({ settings, areaBounds }: Props): ReactNode {
         />
       </View>
       {canDeliver && deliveryEnabled && (
-        <DeliveryFields control={form.control} shop={shop} areaBounds={areaBounds} />
+        <DeliveryFields control={form.control} shop={shop} maxRadiusM={maxRadiusM} />
       )}
     </SettingsForm>
   );

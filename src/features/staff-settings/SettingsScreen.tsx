@@ -69,7 +69,7 @@ export function SettingsScreen(): ReactNode {
             <ListRow
               icon={ArrowLeftRight}
               title="Back to the customer app"
-              subtitle="The new-order sound stops here"
+              subtitle="The order alert won't sound there"
               onPress={() => router.dismissTo("/")}
             />
           </ListCard>

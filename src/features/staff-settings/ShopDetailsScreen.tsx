@@ -16,7 +16,12 @@ function ShopDetailsForm({ settings }: { settings: ShopSettings }): ReactNode {
   });
 
   return (
-    <SettingsForm callName="updateShopDetails" form={form} savedMessage="Shop details saved">
+    <SettingsForm
+      callName="updateShopDetails"
+      form={form}
+      savedMessage="Shop details saved"
+      fieldNamesByErrorCode={{ postcode_not_found: "postcode", limit_exceeded: "postcode" }}
+    >
       <Text color="muted">Customers see these when they collect an order or need to call you.</Text>
       <FormTextField
         control={form.control}

@@ -11,9 +11,9 @@ import {
 } from "@/domain/settings";
 import { formatCount } from "@/domain/text";
 
-export function summariseShopDetails({ addressLine, postcode, phone }: ShopSettings): string {
+export function summariseShopDetails({ addressLine, phone }: ShopSettings): string {
   if (addressLine === "") return "Add your address and phone number";
-  return `${addressLine}, ${postcode} · ${formatPhoneNumber(phone)}`;
+  return `${addressLine} · ${formatPhoneNumber(phone)}`;
 }
 
 export function summariseHours({ hours }: ShopSettings): string {

@@ -1,6 +1,5 @@
 import type { CallInput } from "@/domain/api";
-import type { AreaBounds, Coordinates } from "@/domain/delivery";
-import { getMaxDeliveryRadiusM } from "@/domain/settings";
+import type { Coordinates } from "@/domain/delivery";
 import { Divider, FormNumberField } from "@/ui";
 import type { ReactNode } from "react";
 import { useController, type Control } from "react-hook-form";
@@ -9,10 +8,10 @@ import { DeliveryRadiusField } from "./DeliveryRadiusField";
 type Props = {
   control: Control<CallInput<"updateDeliverySettings">>;
   shop: Coordinates;
-  areaBounds: AreaBounds;
+  maxRadiusM: number;
 };
 
-export function DeliveryFields({ control, shop, areaBounds }: Props): ReactNode {
+export function DeliveryFields({ control, shop, maxRadiusM }: Props): ReactNode {
   const { value: radiusM, onChange: setRadiusM } = useController({
     control,
     name: "deliveryRadiusM",
@@ -22,7 +21,7 @@ export function DeliveryFields({ control, shop, areaBounds }: Props): ReactNode 
       <DeliveryRadiusField
         shop={shop}
         radiusM={radiusM}
-        maxRadiusM={getMaxDeliveryRadiusM(shop, areaBounds)}
+        maxRadiusM={maxRadiusM}
         onChange={setRadiusM}
       />
       <Divider />

@@ -38,7 +38,7 @@ function describeOrderingStatus(
     };
 
   const detail = nextOpeningAt
-    ? `Next: ${formatRelativeTime(nextOpeningAt, now, timezone)}`
+    ? `Until ${formatRelativeTime(nextOpeningAt, now, timezone).replace("Tomorrow", "tomorrow")}`
     : "No hours yet";
   return { title: "Closed", detail, tone: "neutral" };
 }

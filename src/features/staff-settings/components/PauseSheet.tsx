@@ -11,7 +11,9 @@ import { View } from "react-native";
 export function PauseSheet({ onClose }: { onClose(): void }): ReactNode {
   const settings = useShopSettings();
   const now = useNow();
-  const [selectedPause, setSelectedPause] = useState<Pause>(PAUSE_DURATIONS_MINUTES[0]);
+  const [selectedPause, setSelectedPause] = useState<Pause>(
+    settings.paused ? "until_resumed" : PAUSE_DURATIONS_MINUTES[0],
+  );
   const { mutate, isPending, variables, error } = useApiMutation("setPause", {
     invalidates: ["getSettings"],
   });

@@ -1,4 +1,4 @@
-import type { CallInput } from "@/domain/api";
+import { ApiError, type CallInput, type ErrorCode } from "@/domain/api";
 import { useApiMutation } from "@/providers";
 import {
   Button,
@@ -9,7 +9,12 @@ import {
   UnsavedChangesGuard,
 } from "@/ui";
 import type { ReactNode } from "react";
-import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
+import {
+  useFormState,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from "react-hook-form";
 import { SETTINGS_HREF } from "./SettingsPage";
 
 /** With these options, a field follows the server's value until it is edited. */
@@ -25,6 +30,8 @@ type Props<Name extends SectionCallName, Values extends FieldValues> = {
   callName: Name;
   form: UseFormReturn<Values, unknown, CallInput<Name>>;
   savedMessage: string;
+  /** The refusals to show beside a field instead of above the button. */
+  fieldNamesByErrorCode?: Partial<Record<ErrorCode, FieldPath<Values>>>;
   children: ReactNode;
 };
 
@@ -33,23 +40,36 @@ export function SettingsForm<Name extends SectionCallName, Values extends FieldV
   callName,
   form,
   savedMessage,
+  fieldNamesByErrorCode = {},
   children,
 }: Props<Name, Values>): ReactNode {
   const { isDirty } = useFormState({ control: form.control });
   const { mutate, isPending, isSuccess, error } = useApiMutation(callName, {
     invalidates: ["getSettings"],
   });
-  const submitForm = form.handleSubmit((values) =>
-    mutate(values, { onSuccess: () => showToast(savedMessage) }),
-  );
+
+  function findRefusedField(failure: Error | null): FieldPath<Values> | undefined {
+    return failure instanceof ApiError ? fieldNamesByErrorCode[failure.errorCode] : undefined;
+  }
+
+  function saveValues(values: CallInput<Name>): void {
+    mutate(values, {
+      onSuccess: () => showToast(savedMessage),
+      onError(failure) {
+        const fieldName = findRefusedField(failure);
+        if (fieldName)
+          form.setError(fieldName, { message: failure.message }, { shouldFocus: true });
+      },
+    });
+  }
 
   return (
     <>
       <ScreenBody
         footer={
           <>
-            <ErrorNotice error={error} />
-            <Button label="Save" isLoading={isPending} onPress={submitForm} />
+            {!findRefusedField(error) && <ErrorNotice error={error} />}
+            <Button label="Save" isLoading={isPending} onPress={form.handleSubmit(saveValues)} />
           </>
         }
       >
