@@ -10,7 +10,7 @@ import { readSettings } from "../settings/settingsStore";
 import { rebuildPopularItems } from "./popularItems";
 import { getSummaryCollection, parsePlacedOrders } from "./salesStore";
 
-const RETRY_OPTIONS = { retries: 4, minTimeout: 50 };
+const RETRY_OPTIONS = { retries: 8, minTimeout: 50, maxTimeout: 400, randomize: true };
 
 /**
  * Takes no lock on the orders. The batch fails as a whole when a flagged order has changed since it

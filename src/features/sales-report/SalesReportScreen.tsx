@@ -55,7 +55,7 @@ function ReportContent({ report }: { report: SalesReport }): ReactNode {
       <EmptyState
         icon={ChartColumn}
         title={report.bucketUnit === "hour" ? "No takings yet today" : "No takings yet"}
-        message="Orders add up here as soon as they're paid."
+        message="Paid orders add up here."
         action={{ label: "Go to orders", onPress: () => router.navigate("/staff") }}
       />
     );

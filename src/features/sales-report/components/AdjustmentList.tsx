@@ -13,11 +13,11 @@ export function AdjustmentList({ totals }: { totals: SalesTotals }): ReactNode {
     },
     {
       title: "Cash still due",
-      subtitle: "Counts once it's marked paid",
+      subtitle: "Added once it's marked paid",
       value: formatPence(totals.cashDuePence),
     },
-    { title: "No-shows", subtitle: "Count only if they had paid", value: totals.noShowCount },
-    { title: "Rejected or cancelled", subtitle: "Never count", value: totals.cancelledCount },
+    { title: "No-shows", subtitle: "Included only if they had paid", value: totals.noShowCount },
+    { title: "Rejected or cancelled", subtitle: "Not included", value: totals.cancelledCount },
   ];
   return (
     <Section title="Refunds and unpaid orders">

@@ -9,6 +9,9 @@ import { BUCKET_LIST_TITLES } from "../reportLabels";
 import { BucketListSheet } from "./BucketListSheet";
 import { SalesChart } from "./SalesChart";
 
+/** The most characters that fit a 320-point screen in the largest type. */
+const MAX_FIGURE_LENGTH = 10;
+
 function PaymentCard({ label, amountPence }: { label: string; amountPence: number }): ReactNode {
   const amount = formatPence(amountPence);
   return (
@@ -24,6 +27,7 @@ function PaymentCard({ label, amountPence }: { label: string; amountPence: numbe
 export function RevenueCards({ report }: { report: SalesReport }): ReactNode {
   const [isListOpen, setIsListOpen] = useState(false);
   const { totals } = report;
+  const revenue = formatPence(getRevenuePence(totals));
 
   return (
     <View className="gap-3">
@@ -40,8 +44,12 @@ export function RevenueCards({ report }: { report: SalesReport }): ReactNode {
               onPress={() => setIsListOpen(true)}
             />
           </View>
-          <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
-            {formatPence(getRevenuePence(totals))}
+          <Text
+            variant={revenue.length > MAX_FIGURE_LENGTH ? "title" : "figure"}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {revenue}
           </Text>
         </View>
         <SalesChart report={report} />

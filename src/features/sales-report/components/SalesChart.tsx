@@ -35,7 +35,7 @@ export function SalesChart({ report }: { report: SalesReport }): ReactNode {
             <View
               className={clsx(
                 isDense ? "rounded" : "rounded-lg",
-                bucket.isCurrent ? "bg-brand" : "bg-outline opacity-40",
+                bucket.isCurrent ? "bg-brand" : "bg-outline opacity-50",
               )}
               style={{
                 height: Math.max(
