@@ -1,0 +1,109 @@
+import { DEMO_CATEGORIES } from "../../dev/seed/demoShop";
+import { buildSettings } from "../../dev/testing/builders";
+import { generateEmailAddress } from "../../dev/testing/testBackend";
+import { captureScreen, presetSession, test } from "../support";
+import { pressButtons } from "../support/staffMenu";
+
+test.beforeEach(async ({ page, backend }) => {
+  await presetSession(page, await backend.createUser("manager"));
+});
+
+test("settings and pause", async ({ page }) => {
+  await page.goto("/staff/settings");
+  await page.getByText("Your shop", { exact: true }).waitFor();
+  await captureScreen(page, "settings-content", { includesTablet: true });
+  await pressButtons(page, "Pause");
+  await captureScreen(page, "settings-pause");
+  await pressButtons(page, "Pause orders");
+  await pressButtons(page, "Resume");
+  await captureScreen(page, "settings-paused");
+  await pressButtons(page, "Close");
+  await pressButtons(page, /^Kitchen/);
+  await page.getByLabel("Preparation time").fill("0");
+  await pressButtons(page, "Save");
+  await captureScreen(page, "settings-kitchen-invalid");
+  await page.getByLabel("Preparation time").fill("25");
+  await page.context().setOffline(true);
+  await pressButtons(page, "Save");
+  await captureScreen(page, "settings-kitchen-offline");
+});
+
+test("settings for staff", async ({ secondPage, backend }) => {
+  await presetSession(secondPage, await backend.createUser("staff"));
+  backend.clock.setNow("2027-01-15T12:00Z");
+  await secondPage.route("**/api/getSettings", (route) => route.abort());
+  await secondPage.goto("/staff/settings");
+  await secondPage.getByText("We couldn't load your settings").waitFor();
+  await captureScreen(secondPage, "settings-error");
+  await secondPage.unrouteAll();
+  await secondPage.getByText("Until 17:00", { exact: true }).waitFor();
+  await captureScreen(secondPage, "settings-staff-closed");
+});
+
+test("hours, delivery and closed dates", async ({ page }) => {
+  await page.goto("/staff/settings");
+  await pressButtons(page, /^Opening hours/);
+  await pressButtons(page, "Add hours on Monday");
+  await page.getByRole("switch", { name: "Open on Tuesday" }).click();
+  await captureScreen(page, "settings-hours");
+  await pressButtons(page, "Save");
+  await pressButtons(page, /^Delivery/);
+  await page.getByText("Opening hours saved").waitFor({ state: "detached" });
+  await captureScreen(page, "settings-delivery", { includesTablet: true });
+  await pressButtons(page, "Back");
+  await pressButtons(page, /^Closed dates/);
+  await captureScreen(page, "settings-closed-dates-empty");
+  await pressButtons(page, "Add closed dates");
+  await page.getByLabel("First day").fill("2027-02-06");
+  await page.getByLabel("Last day").fill("2027-02-09");
+  await captureScreen(page, "settings-closed-dates-sheet");
+  await pressButtons(page, "Close on these days");
+  await page.getByText("4 days").waitFor();
+  await captureScreen(page, "settings-closed-dates");
+});
+
+test("team", async ({ page, backend }) => {
+  const staff = await backend.createUser("staff");
+  await staff.api.call("updateProfile", { name: "Mei Chen" });
+  await page.goto("/staff/manage/team");
+  await pressButtons(page, "Add someone");
+  await page.getByLabel("Email address").fill(generateEmailAddress("alexandria.featherstonehaugh"));
+  await captureScreen(page, "settings-team-add");
+  await pressButtons(page, "Add to team");
+  await page.getByText("Hasn't signed in yet").waitFor();
+  await captureScreen(page, "settings-team");
+  await pressButtons(page, /^Mei Chen/);
+  await captureScreen(page, "settings-team-member");
+  await pressButtons(page, "Remove from team");
+  await captureScreen(page, "settings-team-removal");
+});
+
+test.describe("with no shop data", () => {
+  test.use({ isShopEmpty: true });
+
+  test("first run", async ({ page, backend }) => {
+    backend.overrideDependencies({ paymentGateway: null, postcodeArea: null });
+    await page.goto("/staff/settings");
+    await page.getByText("Set up your shop").waitFor();
+    await captureScreen(page, "setup-reminder");
+    await page.getByText("Back to the customer app").scrollIntoViewIfNeeded();
+    await captureScreen(page, "settings-cash-only");
+    await pressButtons(page, /^Set up your shop/);
+    await pressButtons(page, "Add shop details");
+    await page.getByLabel("Number and street").fill("12 Lantern Lane");
+    await page.getByLabel("Postcode").fill("LW1 1AA");
+    await pressButtons(page, "Save");
+    await captureScreen(page, "setup-details-invalid");
+    await page.getByLabel("Phone number", { exact: true }).fill("07700 900100");
+    await pressButtons(page, "Save");
+    await page.getByRole("button", { name: "Set opening hours" }).waitFor();
+    await page.getByText("Shop details saved").waitFor({ state: "detached" });
+    await captureScreen(page, "setup-checklist", { includesTablet: true });
+    await pressButtons(page, /^Delivery/);
+    await captureScreen(page, "setup-no-area");
+    await backend.seed({ settings: buildSettings(), categories: DEMO_CATEGORIES });
+    await page.goto("/staff/manage/setup");
+    await page.getByText("You're ready for orders").waitFor();
+    await captureScreen(page, "setup-complete");
+  });
+});
