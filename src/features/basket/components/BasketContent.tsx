@@ -1,6 +1,7 @@
 import { SkippedItemsNotice } from "@/features/orders";
 import { ShopStatusNotice } from "@/features/shop";
-import { ConnectivityBanner, ScreenBody } from "@/ui";
+import { ConnectivityBanner, ScreenBody, TextButton } from "@/ui";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated from "react-native-reanimated";
@@ -31,7 +32,10 @@ export function BasketContent({ pricedBasket, onRefresh }: Props): ReactNode {
       <SkippedItemsNotice />
       <BasketLines lines={basket.lines} menuIndex={context.menuIndex} />
       <Animated.View layout={LAYOUT_TRANSITION}>
-        <View className="-mt-1.5 gap-3.5">
+        <View className="gap-3.5">
+          <View className="-mb-2 -mt-4 items-start">
+            <TextButton label="+ Add more dishes" onPress={() => router.dismissTo("/menu")} />
+          </View>
           {basket.fulfilment === "delivery" && (
             <DeliveryProgress quote={quote} settings={context.settings} />
           )}

@@ -10,8 +10,11 @@ import { setBasketLineQuantity } from "@/stores";
 import { playTapHaptic, Stepper, Text, TextButton } from "@/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { removeLineWithUndo } from "../removeLineWithUndo";
+
+/** Below this window width, divided by the font scale, the stepper moves under the text. */
+const MIN_INLINE_WIDTH = 280;
 
 const SELECTION_ERROR_MESSAGES: Record<SelectionError, string> = {
   item_unavailable: "Unavailable right now",
@@ -43,6 +46,8 @@ export function BasketLineRow({ line, menuIndex }: Props): ReactNode {
   const menuItem = menuIndex.get(line.itemId);
   const name = menuItem?.name ?? line.name;
   const { orderLine, selectionError } = priceLine(line, menuIndex);
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
 
   function openEditor(): void {
     router.push({ pathname: "/item/[itemId]", params: { itemId: line.itemId, lineId: line.id } });
@@ -53,6 +58,20 @@ export function BasketLineRow({ line, menuIndex }: Props): ReactNode {
     if (quantity === 0) removeLineWithUndo(line);
     else setBasketLineQuantity(line.id, quantity);
   }
+
+  const quantityControl = orderLine ? (
+    <View className="-mr-1">
+      <Stepper
+        label={name}
+        value={line.quantity}
+        min={0}
+        max={LIMITS.lineQuantity}
+        onChange={changeQuantity}
+      />
+    </View>
+  ) : (
+    <TextButton label="Remove" aria-label={`Remove ${name}`} onPress={() => changeQuantity(0)} />
+  );
 
   return (
     <View role="listitem" className="gap-1.5">
@@ -70,7 +89,9 @@ export function BasketLineRow({ line, menuIndex }: Props): ReactNode {
             className="h-16 w-16 rounded-photo"
           />
           <View className="flex-1 justify-center">
-            <Text variant="bodyStrong">{name}</Text>
+            <Text variant="bodyStrong" numberOfLines={4}>
+              {name}
+            </Text>
             {orderLine ? (
               <LineDetails orderLine={orderLine} />
             ) : (
@@ -80,27 +101,12 @@ export function BasketLineRow({ line, menuIndex }: Props): ReactNode {
             )}
           </View>
         </Pressable>
-        {orderLine ? (
-          <View className="-mr-1">
-            <Stepper
-              label={name}
-              value={line.quantity}
-              min={0}
-              max={LIMITS.lineQuantity}
-              onChange={changeQuantity}
-            />
-          </View>
-        ) : (
-          <TextButton
-            label="Remove"
-            aria-label={`Remove ${name}`}
-            onPress={() => changeQuantity(0)}
-          />
-        )}
+        {!isStacked && quantityControl}
       </View>
       <View className="flex-row pl-[76px]">
         {orderLine && <AllergyBadge summary={orderLine.allergens} />}
       </View>
+      {isStacked && <View className="items-end">{quantityControl}</View>}
     </View>
   );
 }

@@ -37,6 +37,7 @@ export function DealSheet({ pricedBasket, onClose }: Props): ReactNode {
 
   return (
     <Sheet title="Add a deal" onClose={onClose}>
+      <DealCodeForm pricedBasket={pricedBasket} onValidCode={applyCode} />
       {suggestions.length > 0 && (
         <ListCard>
           {suggestions.map(({ code, title, savingPence }) => (
@@ -51,7 +52,6 @@ export function DealSheet({ pricedBasket, onClose }: Props): ReactNode {
           ))}
         </ListCard>
       )}
-      <DealCodeForm pricedBasket={pricedBasket} onValidCode={applyCode} />
     </Sheet>
   );
 }

@@ -10,8 +10,10 @@ function ChangeRow({ change: { type, label, before, after } }: { change: QuoteCh
   if (type === "allergens") {
     return (
       <View>
-        <Text variant="smallStrong">{`${label} allergens now: ${after}`}</Text>
-        <Text variant="small" color="muted">{`Before: ${before}`}</Text>
+        <Text variant="small">
+          {label} · <Text variant="smallStrong">{after}</Text>
+        </Text>
+        <Text variant="small" color="muted">{`Was: ${before.toLowerCase()}`}</Text>
       </View>
     );
   }
