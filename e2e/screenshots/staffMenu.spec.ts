@@ -72,6 +72,7 @@ test("platter editor", async ({ page, backend }) => {
   await pressButtons(page, "Choose dishes");
   await page.getByRole("checkbox", { name: /^Spring Rolls/ }).click();
   await page.getByRole("checkbox", { name: /^Chicken Satay/ }).click();
+  await scrollToHeading(page, "Dishes to offer");
   await captureState(page, "platter-dishes", "2 chosen");
   await pressButtons(page, "Done");
   await scrollToHeading(page, "Platter");
@@ -87,8 +88,8 @@ test("categories", async ({ page, backend }) => {
   await captureState(page, "categories", "3 dishes · Hidden", { includesTablet: true });
   await pressButtons(page, /^Starters/);
   await captureState(page, "category-editor", "Category name");
-  await pressButtons(page, /^Change dish order/, "Move Prawn Crackers up");
-  await captureState(page, "sort-order", "Save order");
+  await pressButtons(page, /^Rearrange dishes/, "Move Prawn Crackers up");
+  await captureState(page, "sort-order", "Save changes");
   await pressButtons(page, "Back");
   await captureState(page, "discard", "Discard your changes?");
 });
@@ -128,6 +129,7 @@ test("loading and error", async ({ page, backend }) => {
   await page.route("**/api/getStaffMenu", (route) => pendingRoutes.push(route));
   await openStaffMenu(page, backend);
   await captureState(page, "loading", "Categories");
+  await page.route("**/api/getStaffMenu", (route) => route.abort());
   await Promise.all(pendingRoutes.map((route) => route.abort()));
   await captureState(page, "error", "We couldn't load the menu");
 });

@@ -3,7 +3,7 @@ import { LIMITS } from "../limits";
 import { MENU_ITEM_LIMIT_MESSAGE } from "../menu-editing";
 import { normaliseText } from "../text";
 import { parseRow } from "./parseRow";
-import { readTable } from "./readTable";
+import { isColumnImported, readTable } from "./readTable";
 import type { ParsedMenuFile } from "./schemas";
 
 /** What decoding as UTF-8 leaves of another encoding or a binary file. */
@@ -35,7 +35,10 @@ export function parseMenuCsv(text: string): ParsedMenuFile {
     throw new ApiError("limit_exceeded", MENU_ITEM_LIMIT_MESSAGE);
   }
 
-  const menuFile: ParsedMenuFile = { rows: [], invalidRows: [] };
+  const ignoredColumnNames = table.header.terms.filter(
+    (term, columnIndex) => term !== "" && !isColumnImported(table.header, columnIndex),
+  );
+  const menuFile: ParsedMenuFile = { rows: [], invalidRows: [], ignoredColumnNames };
   const rowNumbersByKey = new Map<string, number>();
   for (const { rowNumber, cells } of table.rows) {
     const { name, row, messages } = parseRow(cells, table.header);

@@ -1,6 +1,6 @@
 import { parsePoundsToPence } from "../money";
 import { capitaliseFirstLetter } from "../text";
-import { REQUIRED_FIELDS, type Header } from "./readTable";
+import { isColumnImported, REQUIRED_FIELDS, type Header } from "./readTable";
 import { importRowSchema, type ImportField, type ImportRow } from "./schemas";
 import {
   ALLERGEN_ALIASES,
@@ -58,7 +58,7 @@ function describeUnknownTag(term: string): string {
 function findAlignmentError(cells: string[], header: Header): string | null {
   const priceIndex = header.columnIndexes.get("pricePence") ?? 0;
   const priceText = cells.slice(priceIndex, priceIndex + 2).join(header.delimiter);
-  const isNextColumnImported = [...header.columnIndexes.values()].includes(priceIndex + 1);
+  const isNextColumnImported = isColumnImported(header, priceIndex + 1);
   const extraCells = cells.slice(header.terms.length);
 
   if (/^£?\d+,\d{1,2}$/.test(priceText) && (isNextColumnImported || extraCells.length > 0)) {

@@ -17,6 +17,10 @@ export type Header = {
 
 export type TableRow = { rowNumber: number; cells: string[] };
 
+export function isColumnImported({ columnIndexes }: Header, columnIndex: number): boolean {
+  return [...columnIndexes.values()].includes(columnIndex);
+}
+
 function findColumnIndexes(terms: string[]): Header["columnIndexes"] {
   const columnIndexes = new Map<ImportField, number>();
   for (const field of importRowSchema.keyof().options) {

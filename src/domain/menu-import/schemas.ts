@@ -19,4 +19,8 @@ export type ImportField = keyof ImportRow;
 /** `rowNumber` counts from 1 and includes empty rows, as a spreadsheet does. */
 export type InvalidRow = { rowNumber: number; name: string; messages: string[] };
 
-export type ParsedMenuFile = { rows: ImportRow[]; invalidRows: InvalidRow[] };
+export type ParsedMenuFile = {
+  rows: ImportRow[];
+  invalidRows: InvalidRow[];
+  ignoredColumnNames: string[];
+};

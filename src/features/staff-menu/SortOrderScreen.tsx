@@ -15,7 +15,10 @@ export function SortOrderScreen(): ReactNode {
   }
 
   return (
-    <ManagementScreen title={categoryId ? "Dish order" : "Category order"} query={menuQuery}>
+    <ManagementScreen
+      title={categoryId ? "Rearrange dishes" : "Rearrange categories"}
+      query={menuQuery}
+    >
       {(categories) => (
         <InitialValues recordLabel="category" getValues={() => getEntries(categories)}>
           {(entries) => <SortOrderForm initialEntries={entries} categoryId={categoryId} />}

@@ -53,7 +53,7 @@ export function CategoryForm({ initialInput, isNew, categories }: Props): ReactN
         control={control}
         name="name"
         label="Category name"
-        hint="Customers see it once it has a dish."
+        hint={itemIds.length === 0 ? "Customers see it once it has a dish." : undefined}
         autoFocus={isNew}
         returnKeyType="done"
         onSubmitEditing={submitForm}
@@ -69,7 +69,7 @@ export function CategoryForm({ initialInput, isNew, categories }: Props): ReactN
             {itemIds.length > 1 && (
               <ListRow
                 icon={ArrowUpDown}
-                title="Change dish order"
+                title="Rearrange dishes"
                 subtitle={itemCountText}
                 onPress={() => openSortOrderEditor(categoryId)}
               />

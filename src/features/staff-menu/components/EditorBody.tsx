@@ -32,7 +32,9 @@ export function EditorBody<Values extends FieldValues>({
   const footer = (
     <>
       <ErrorNotice error={footerError} />
-      {Object.keys(errors).length > 0 && <FieldError message="Check the fields marked above." />}
+      {Object.keys(errors).length > 0 && (
+        <FieldError message="Check the marked fields before you save." />
+      )}
       <Button label={saveLabel} isLoading={isSaving} onPress={onSave} />
     </>
   );

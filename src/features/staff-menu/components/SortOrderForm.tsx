@@ -3,13 +3,13 @@ import {
   Button,
   ErrorNotice,
   IconButton,
+  List,
   playTapHaptic,
   showToast,
   Text,
   UnsavedChangesGuard,
   useAnnouncement,
 } from "@/ui";
-import { FlashList } from "@shopify/flash-list";
 import { clsx } from "clsx";
 import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
 import { useState, type ReactNode } from "react";
@@ -60,7 +60,7 @@ type Props = {
 export function SortOrderForm({ initialEntries, categoryId }: Props): ReactNode {
   const [entries, setEntries] = useState(initialEntries);
   const [movedIndex, setMovedIndex] = useState(-1);
-  const options = { invalidates: MENU_CALL_NAMES, onSuccess: () => showToast("Menu order saved") };
+  const options = { invalidates: MENU_CALL_NAMES, onSuccess: () => showToast("Menu rearranged") };
   const categoryMutation = useApiMutation("sortCategories", options);
   const menuItemMutation = useApiMutation("sortMenuItems", options);
   const { isPending, isSuccess, error } = categoryId ? menuItemMutation : categoryMutation;
@@ -85,7 +85,7 @@ export function SortOrderForm({ initialEntries, categoryId }: Props): ReactNode 
   return (
     <>
       <OfflineEditBanner className="mx-4 mb-2" />
-      <FlashList
+      <List
         data={entries}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -106,7 +106,7 @@ export function SortOrderForm({ initialEntries, categoryId }: Props): ReactNode 
       />
       <ListFooter>
         <ErrorNotice error={error} />
-        <Button label="Save order" isLoading={isPending} onPress={saveSortOrder} />
+        <Button label="Save changes" isLoading={isPending} onPress={saveSortOrder} />
       </ListFooter>
       <UnsavedChangesGuard
         hasChanges={entries.some((entry, index) => entry !== initialEntries[index])}

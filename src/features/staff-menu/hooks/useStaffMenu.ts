@@ -12,7 +12,7 @@ export const MENU_CALL_NAMES: CallName[] = ["getStaffMenu", "getMenu"];
 
 const POLL_INTERVAL_MS = 30_000;
 
-/** Returns every category, hidden ones included. It polls only while its screen is focused. */
+/** Returns every category, hidden ones included. It updates only while its screen is focused. */
 export function useStaffMenuQuery(): UseQueryResult<Category[]> {
   const { api } = useServices();
   return useQuery({
@@ -20,6 +20,8 @@ export function useStaffMenuQuery(): UseQueryResult<Category[]> {
     queryFn: ({ client }) =>
       fetchCategories(api, "getStaffMenu", client.getQueryData(STAFF_MENU_QUERY_KEY) ?? []),
     refetchInterval: POLL_INTERVAL_MS,
-    enabled: useIsFocused(),
+    subscribed: useIsFocused(),
+    // An editor under another screen would lose its form if the data were collected.
+    gcTime: Infinity,
   });
 }

@@ -46,7 +46,7 @@ export function ImportGuide(): ReactNode {
           <ExampleRow cells={["Noodles", "Pad Thai", "9.50"]} />
         </View>
         <Text variant="small" color="muted">
-          You can add Description, Tags and Allergens columns too.
+          Optional columns: Description, Tags and Allergens.
         </Text>
       </Section>
       <ListCard>
@@ -58,7 +58,7 @@ export function ImportGuide(): ReactNode {
         <ListRow
           icon={RefreshCw}
           title="Import again to update prices"
-          subtitle="Photos, options and availability stay as they are."
+          subtitle="Photos and options stay as they are."
         />
         <ListRow
           icon={ShieldAlert}

@@ -4,26 +4,21 @@ import { countOutcomes, planMenuImport } from "@/domain/menu-import";
 import { formatCount } from "@/domain/text";
 import { useApiMutation } from "@/providers";
 import {
-  Badge,
   Button,
-  Card,
   ErrorNotice,
   FieldError,
-  Icon,
   navigateBack,
   playSuccessHaptic,
   showToast,
   Text,
-  TextButton,
 } from "@/ui";
 import { randomUUID } from "expo-crypto";
-import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { ListFooter } from "../components/ListFooter";
 import { OfflineEditBanner } from "../components/OfflineEditBanner";
 import { MENU_CALL_NAMES } from "../hooks/useStaffMenu";
 import { STAFF_MENU_HREF } from "../navigation";
+import { ImportSummary } from "./ImportSummary";
 import { PreviewList } from "./PreviewList";
 import type { MenuFile } from "./useMenuFile";
 
@@ -41,7 +36,7 @@ function describeImport(changeCount: number, invalidRowCount: number): string {
 type Props = { menuFile: MenuFile; categories: Category[]; onPickFile(): void };
 
 export function ImportPreview({ menuFile, categories, onPickFile }: Props): ReactNode {
-  const { name: fileName, rows, invalidRows } = menuFile;
+  const { rows, invalidRows } = menuFile;
   // Read once: against the menu that the import itself produces, every row would be unchanged.
   const [initialCategories] = useState(categories);
   const plan = planMenuImport(initialCategories, rows, randomUUID);
@@ -49,7 +44,7 @@ export function ImportPreview({ menuFile, categories, onPickFile }: Props): Reac
     invalidates: MENU_CALL_NAMES,
   });
   const limitRefusal = findMenuLimitRefusal(plan.categories);
-  const { created, updated, unchanged } = countOutcomes(plan.outcomes);
+  const { created, updated } = countOutcomes(plan.outcomes);
   const changeCount = created + updated;
   const changeCountText = formatCount(changeCount, "dish", "dishes");
 
@@ -60,21 +55,12 @@ export function ImportPreview({ menuFile, categories, onPickFile }: Props): Reac
   }
 
   const summary = (
-    <Card className="mt-1 gap-1">
-      <View className="-mt-2 flex-row items-center gap-2.5">
-        <Icon icon={FileSpreadsheet} size={22} />
-        <Text variant="bodyStrong" numberOfLines={1} className="flex-1">
-          {fileName}
-        </Text>
-        <TextButton label="Change file" onPress={onPickFile} />
-      </View>
-      <View className="flex-row flex-wrap gap-1.5">
-        {invalidRows.length > 0 && <Badge tone="danger" label={`${invalidRows.length} to fix`} />}
-        {updated > 0 && <Badge tone="info" label={`${updated} changed`} />}
-        {created > 0 && <Badge tone="success" label={`${created} new`} />}
-        {unchanged > 0 && <Badge label={`${unchanged} up to date`} />}
-      </View>
-    </Card>
+    <ImportSummary
+      menuFile={menuFile}
+      outcomes={plan.outcomes}
+      newCategories={plan.categories.slice(initialCategories.length)}
+      onPickFile={onPickFile}
+    />
   );
 
   return (

@@ -1,8 +1,7 @@
 import { formatAllergenDeclaration } from "@/domain/menu-editing";
 import type { InvalidRow, RowOutcome } from "@/domain/menu-import";
 import { formatPence } from "@/domain/money";
-import { Icon, Text } from "@/ui";
-import { FlashList } from "@shopify/flash-list";
+import { Icon, List, Text } from "@/ui";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
@@ -85,7 +84,7 @@ export function PreviewList({ header, invalidRows, outcomes }: Props): ReactNode
     ...createSection("Already up to date", listOutcomeEntries("unchanged")),
   ];
   return (
-    <FlashList
+    <List
       data={entries}
       renderItem={renderEntry}
       getItemType={({ type }) => type}

@@ -17,14 +17,15 @@ export function OptionGroupCard({ control, onRemove, ...moveProps }: Props): Rea
   const { index: groupIndex, siblingCount } = moveProps;
   const path = `optionGroups.${groupIndex}` as const;
   const { fields, append, move, remove } = useFieldArray({ control, name: `${path}.options` });
-  const label = useWatch({ control, name: `${path}.name` }) || `Group ${groupIndex + 1}`;
+  const numberedLabel = `Group ${groupIndex + 1}`;
+  const label = useWatch({ control, name: `${path}.name` }) || numberedLabel;
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
 
   return (
     <Card role="group" aria-label={`Option group ${groupIndex + 1}`} className="gap-3">
       <View className="-my-2 -mr-1 flex-row items-center">
-        <Text variant="subheading" numberOfLines={1} className="flex-1">
-          {label}
+        <Text variant="bodyStrong" color="muted" className="flex-1">
+          {numberedLabel}
         </Text>
         {siblingCount > 1 && <MoveButtons label={label} {...moveProps} />}
         <IconButton

@@ -35,9 +35,10 @@ export function MenuItemBrowser({ categories: storedCategories, onRefresh }: Pro
   const menuItems = listMenuItems(categories);
   const unavailableItemIds = menuItems.filter(hasUnavailablePart).map(({ id }) => id);
   const selectedItem = selectedItemId === null ? null : findMenuItem(categories, selectedItemId);
+  const isFiltered = filteredItemIds !== null;
   const visibleCategories = updateMenuItems(searchMenu(categories, searchText), (menuItem) =>
-    filteredItemIds === null || filteredItemIds.has(menuItem.id) ? menuItem : null,
-  ).filter(({ items }) => items.length > 0);
+    !isFiltered || filteredItemIds.has(menuItem.id) ? menuItem : null,
+  ).filter(({ items }) => !isFiltered || items.length > 0);
 
   function clearFilters(): void {
     setText("");
@@ -50,20 +51,20 @@ export function MenuItemBrowser({ categories: storedCategories, onRefresh }: Pro
         <View className="flex-1">
           <SearchField label="Search dishes" value={inputText} onChangeText={setText} />
         </View>
-        {(unavailableItemIds.length > 0 || filteredItemIds !== null) && (
+        {(unavailableItemIds.length > 0 || isFiltered) && (
           <Chip
             role="checkbox"
-            label={`${unavailableItemIds.length} off`}
-            aria-label={`${unavailableItemIds.length} off: show only these`}
-            isSelected={filteredItemIds !== null}
-            onPress={() => setFilteredItemIds(filteredItemIds ? null : new Set(unavailableItemIds))}
+            label={`${unavailableItemIds.length} sold out`}
+            aria-label={`${unavailableItemIds.length} sold out: show only these`}
+            isSelected={isFiltered}
+            onPress={() => setFilteredItemIds(isFiltered ? null : new Set(unavailableItemIds))}
           />
         )}
       </View>
       {visibleCategories.length > 0 ? (
         <MenuItemList
           categories={visibleCategories}
-          filterKey={`${filteredItemIds !== null} ${searchText}`}
+          filterKey={`${isFiltered} ${searchText}`}
           onSelect={setSelectedItemId}
           onRefresh={onRefresh}
         />
@@ -72,7 +73,7 @@ export function MenuItemBrowser({ categories: storedCategories, onRefresh }: Pro
           <EmptyState
             icon={SearchX}
             title="No dishes match"
-            message="Check the spelling, or try a shorter name."
+            message="Try a shorter name."
             action={{ label: "Show all dishes", onPress: clearFilters }}
           />
         </ScreenBody>

@@ -1,9 +1,11 @@
 import type { Category, MenuItem } from "@/domain/menu";
-import { Badge, Text, usePullToRefresh } from "@/ui";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { Badge, List, Text, TextButton, usePullToRefresh } from "@/ui";
+import type { FlashListRef } from "@shopify/flash-list";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { useEffect, useRef, type ReactNode } from "react";
 import { Keyboard, View } from "react-native";
+import { useIsManager } from "../hooks/useIsManager";
+import { NEW_RECORD_ID, openMenuItemEditor } from "../navigation";
 import { StaffMenuItemRow } from "./StaffMenuItemRow";
 
 const CONTENT_STYLE = { paddingBottom: 16 };
@@ -13,12 +15,23 @@ function isCategory(row: Category | MenuItem): row is Category {
 }
 
 function CategoryHeading({ category }: { category: Category }): ReactNode {
+  const isManager = useIsManager();
+  const isEmpty = category.items.length === 0;
   return (
     <View className="flex-row items-center gap-2 px-4 pb-1 pt-3">
       <Text role="heading" variant="heading" className="shrink">
         {category.name}
       </Text>
       {!category.active && <Badge icon={EyeOff} label="Hidden" />}
+      {isEmpty && <Badge label="Empty" />}
+      {isEmpty && isManager && (
+        <View className="ml-auto">
+          <TextButton
+            label="Add a dish"
+            onPress={() => openMenuItemEditor(NEW_RECORD_ID, { categoryId: category.id })}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -37,7 +50,7 @@ export function MenuItemList({ categories, filterKey, onSelect, onRefresh }: Pro
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filterKey]);
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       {...refreshProps}
       data={categories.flatMap((category) => [category, ...category.items])}

@@ -1,0 +1,177 @@
+import { ApiError } from "@/domain/api";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { randomUUID } from "node:crypto";
+import { buildCategory, buildDeal, buildMenuItem } from "../../../dev/testing/builders";
+import { createFakePhotoPicker } from "../../../dev/testing/fakes/photoPicker";
+import { renderApp } from "../../../dev/testing/renderApp";
+
+const udon = buildMenuItem({ name: "Udon", allergens: ["soya"] });
+const noodles = buildCategory({ items: [udon] });
+const deal = buildDeal();
+
+function renderEditor(path, options = {}) {
+  return renderApp(`/staff/manage/${path}`, { role: "manager", categories: [noodles], ...options });
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+async function fillField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+function expectCallWith(handler, expectedFields) {
+  return waitFor(() =>
+    expect(handler).toHaveBeenLastCalledWith(expect.objectContaining(expectedFields)),
+  );
+}
+
+describe("dish editor", () => {
+  let saveMenuItem;
+  beforeEach(() => {
+    saveMenuItem = jest.fn(() => ({}));
+  });
+
+  function renderUdonEditor(handlers = {}, services = {}) {
+    return renderEditor(`menu-item/${udon.id}`, {
+      handlers: { saveMenuItem, ...handlers },
+      services,
+    });
+  }
+
+  test("saves a price in pounds as pence", async () => {
+    await renderEditor("menu-item/new", { handlers: { saveMenuItem } });
+    await fillField("Name", "Ramen");
+    await fillField("Price", "8.5");
+
+    await pressButton("Save dish");
+
+    await expectCallWith(saveMenuItem, { name: "Ramen", pricePence: 850 });
+  });
+
+  test("shows the error of an invalid field", async () => {
+    await renderUdonEditor();
+    await fillField("Price", "cheap");
+
+    await pressButton("Save dish");
+
+    expect(await screen.findByText("Enter an amount in pounds, such as 8.50.")).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["Soya", null],
+    ["Contains none of these", []],
+  ])("after a press on %s, saves the allergens as %j", async (name, expectedAllergens) => {
+    await renderUdonEditor();
+    fireEvent.press(await screen.findByRole("checkbox", { name }));
+
+    await pressButton("Save dish");
+
+    await expectCallWith(saveMenuItem, { allergens: expectedAllergens });
+  });
+
+  test("retries a failed save of a duplicate with the same id", async () => {
+    saveMenuItem.mockRejectedValueOnce(new ApiError("timeout", "This is taking too long."));
+    await renderEditor(`menu-item/new?sourceItemId=${udon.id}`, { handlers: { saveMenuItem } });
+    await pressButton("Save dish");
+    await screen.findByText("This is taking too long.");
+
+    await pressButton("Save dish");
+
+    await screen.findByText("Udon (copy) saved");
+    expect(saveMenuItem.mock.calls[1]).toEqual(saveMenuItem.mock.calls[0]);
+  });
+
+  test("restores a dish that was deleted during the edit, with what was typed", async () => {
+    const getStaffMenu = jest.fn(() => ({
+      categoryIds: [noodles.id],
+      changedCategories: [noodles],
+    }));
+    await renderUdonEditor({ getStaffMenu });
+    await fillField("Name", "Yaki Udon");
+    getStaffMenu.mockReturnValue({
+      categoryIds: [noodles.id],
+      changedCategories: [{ ...noodles, items: [] }],
+    });
+    saveMenuItem.mockRejectedValueOnce(new ApiError("edit_conflict", "This dish was deleted."));
+
+    await pressButton("Save dish");
+    await pressButton("Put it back");
+
+    await expectCallWith(saveMenuItem, { name: "Yaki Udon", revision: 0 });
+  });
+
+  test("saves an uploaded photo", async () => {
+    const photoUrl = `/photos/${"a".repeat(32)}`;
+    const photoPicker = createFakePhotoPicker({
+      status: "picked",
+      base64Images: { thumbnail: "AA==", large: "AA==" },
+    });
+    await renderUdonEditor({ uploadPhoto: () => ({ photoUrl }) }, { photoPicker });
+    await pressButton("Choose photo");
+    await screen.findByLabelText("Remove photo");
+
+    await pressButton("Save dish");
+
+    await expectCallWith(saveMenuItem, { photoUrl });
+  });
+
+  test("offers Settings when camera permission is denied", async () => {
+    await renderUdonEditor(
+      {},
+      { photoPicker: createFakePhotoPicker({ status: "permission_denied" }) },
+    );
+
+    await pressButton("Take photo");
+
+    expect(await screen.findByRole("button", { name: "Open Settings" })).toBeOnTheScreen();
+  });
+
+  test("asks before discarding changes", async () => {
+    await renderUdonEditor();
+    await fillField("Name", "Yaki Udon");
+
+    await pressButton("Back");
+
+    expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+  });
+
+  test("reports an unknown id", async () => {
+    await renderEditor(`menu-item/${randomUUID()}`);
+
+    expect(await screen.findByText("We can't find that dish")).toBeOnTheScreen();
+  });
+});
+
+test("deletes a category after saying how many dishes it has", async () => {
+  const deleteCategory = jest.fn(() => ({}));
+  await renderEditor(`category/${noodles.id}`, { handlers: { deleteCategory } });
+  await pressButton("Delete category");
+  await screen.findByText(/This also deletes its 1 dish\./);
+
+  await pressButton("Delete");
+
+  await expectCallWith(deleteCategory, { id: noodles.id });
+});
+
+describe("deal editor", () => {
+  const listDeals = () => [deal];
+
+  test("shows that a code is already used", async () => {
+    const saveDeal = () => Promise.reject(new ApiError("already_exists", "That code is in use."));
+    await renderEditor(`deal/${deal.id}`, { handlers: { listDeals, saveDeal } });
+
+    await pressButton("Save deal");
+
+    expect(await screen.findByText("That code is in use.")).toBeOnTheScreen();
+  });
+
+  test("empties the value when the type changes", async () => {
+    await renderEditor(`deal/${deal.id}`, { handlers: { listDeals } });
+
+    fireEvent.press(await screen.findByRole("radio", { name: "£ off" }));
+
+    expect(await screen.findByLabelText("Amount off")).toHaveDisplayValue("");
+  });
+});
