@@ -1,6 +1,7 @@
 import { ApiError } from "@/domain/api";
 import { useBasketStore } from "@/stores";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 import {
   buildBasketLine,
   buildCategory,
@@ -152,6 +153,17 @@ describe("Home", () => {
     await renderWithPastOrder("/");
 
     expect(await screen.findByText("2 items · £13.80")).toBeOnTheScreen();
+  });
+
+  test("drops the previous account's order after sign-out", async () => {
+    const { authentication } = await renderWithPastOrder("/");
+    await screen.findByText("Order again");
+    act(() => router.navigate("/account"));
+
+    await act(() => authentication.signOut());
+    await act(async () => router.navigate("/"));
+
+    expect(screen.queryByText("Order again")).toBeNull();
   });
 
   test("opens the tracking screen of an order in progress", async () => {

@@ -4,12 +4,12 @@ import {
   ConnectivityBanner,
   EmptyState,
   ErrorNotice,
+  List,
   QueryContent,
   Skeleton,
   SkeletonBlock,
   usePullToRefresh,
 } from "@/ui";
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import type { ReactElement, ReactNode } from "react";
@@ -86,7 +86,7 @@ export function OrderList(): ReactNode {
       {(orders) => (
         <>
           <ConnectivityBanner message="Your orders may be out of date." className="mx-4 mb-3" />
-          <FlashList
+          <List
             data={orders}
             renderItem={renderOrder}
             keyExtractor={({ id }) => id}
