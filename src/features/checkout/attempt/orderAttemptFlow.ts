@@ -35,7 +35,7 @@ export type AttemptContext = {
   onPlaced(order: Order, attempt: OrderAttempt): void;
 };
 
-export type OrderDraft = Pick<OrderAttempt, "request" | "lineIds">;
+export type AttemptInput = Pick<OrderAttempt, "request" | "lineIds">;
 
 /** A refusal or an unknown outcome is thrown instead. */
 export type AttemptOutcome =
@@ -77,10 +77,10 @@ async function discardIfRefused(error: unknown): Promise<never> {
   throw error;
 }
 
-async function sendAttempt(context: AttemptContext, draft: OrderDraft): Promise<AttemptOutcome> {
+async function sendAttempt(context: AttemptContext, input: AttemptInput): Promise<AttemptOutcome> {
   const { api, userId, paymentBrowser } = context;
   const sentAt = context.getNow().toISOString();
-  const attempt = await saveOrderAttempt({ ...draft, userId, sentAt, phase: "sent" });
+  const attempt = await saveOrderAttempt({ ...input, userId, sentAt, phase: "sent" });
   const { order, paymentUrl } = await api
     .call("placeOrder", attempt.request)
     .catch(discardIfRefused);
@@ -102,15 +102,15 @@ export function resolveAttempt(
     : lookUpAttempt(context, attempt);
 }
 
-/** Sends `draft`, unless the previous attempt turns out to have been placed. */
-export async function submitOrder(
+/** Sends `input`, unless the previous attempt turns out to have been placed. */
+export async function startAttempt(
   context: AttemptContext,
-  draft: OrderDraft,
+  input: AttemptInput,
 ): Promise<AttemptOutcome> {
   const previousAttempt = await loadOrderAttempt(context.userId);
   if (previousAttempt) {
     const outcome = await resolveAttempt({ ...context, paymentBrowser: null }, previousAttempt);
     if (outcome === "placed") return outcome;
   }
-  return sendAttempt(context, draft);
+  return sendAttempt(context, input);
 }

@@ -1,5 +1,4 @@
-import { formatPhoneNumber, type Profile } from "@/domain/accounts";
-import { apiContract } from "@/domain/api";
+import { formatPhoneNumber, profileDetailsSchema, type Profile } from "@/domain/accounts";
 import { useProfileMutation } from "@/features/auth";
 import { Button, ErrorNotice, FormTextField, ListRow, Sheet } from "@/ui";
 import { zodResolver } from "@hookform/resolvers/zod";
@@ -8,8 +7,6 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 
 const PHONE_HINT = "We'll only call about this order";
-
-const contactSchema = apiContract.updateProfile.input.pick({ name: true, phone: true }).required();
 
 export function ContactRow({
   profile: { name, phone },
@@ -29,7 +26,7 @@ type SheetProps = { profile: Profile; isOpen: boolean; onClose(): void };
 export function ContactSheet({ profile, isOpen, onClose }: SheetProps): ReactNode {
   const profileMutation = useProfileMutation();
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(contactSchema),
+    resolver: zodResolver(profileDetailsSchema),
     values: { name: profile.name, phone: formatPhoneNumber(profile.phone) },
   });
   const saveContact = handleSubmit((contact) =>

@@ -5,7 +5,7 @@ import { useSelectedAddress } from "@/features/addresses";
 import { useQuoteReview, type PricedBasket, type QuoteReview } from "@/features/basket";
 import { useShopQuery } from "@/features/shop";
 import { useApiQuery } from "@/providers";
-import { createOrderDraft } from "../orderDraft";
+import { createAttemptInput } from "../attemptInput";
 import { setPaymentMethod, useCheckoutStore } from "../useCheckoutStore";
 import { useAllergyConfirmation, type AllergyConfirmation } from "./useAllergyConfirmation";
 import { useOrderSubmission } from "./useOrderSubmission";
@@ -35,7 +35,7 @@ export function useCheckout(pricedBasket: PricedBasket, profile: Profile): Check
     {},
     { refetchInterval: FULL_SLOTS_POLL_INTERVAL_MS },
   );
-  const { submitDraft } = useOrderSubmission();
+  const { submitAttempt } = useOrderSubmission();
 
   const paymentMethods = useShopQuery().data?.paymentMethods ?? [];
   const paymentMethod =
@@ -44,8 +44,8 @@ export function useCheckout(pricedBasket: PricedBasket, profile: Profile): Check
 
   function placeOrder(): void {
     setPaymentMethod(paymentMethod);
-    submitDraft(
-      createOrderDraft(basket, quote, {
+    submitAttempt(
+      createAttemptInput(basket, quote, {
         contactName: profile.name,
         phone: profile.phone,
         address,

@@ -3,14 +3,14 @@ import { PRICING_CALL_NAMES } from "@/features/basket";
 import { invalidateCalls } from "@/providers";
 import { useQueryClient } from "@tanstack/react-query";
 import { clearAttemptFailure, runAttemptTask } from "../attempt/attemptTask";
-import { resolveAttempt, submitOrder, type OrderDraft } from "../attempt/orderAttemptFlow";
+import { resolveAttempt, startAttempt, type AttemptInput } from "../attempt/orderAttemptFlow";
 import type { OrderAttempt } from "../attempt/orderAttemptStore";
 import { useAttemptContext } from "./useAttemptContext";
 
 const CHECKOUT_CALL_NAMES: CallName[] = [...PRICING_CALL_NAMES, "validateBasket", "listFullSlots"];
 
 type OrderSubmission = {
-  submitDraft(draft: OrderDraft): void;
+  submitAttempt(input: AttemptInput): void;
   retryAttempt(attempt: OrderAttempt): void;
 };
 
@@ -24,10 +24,10 @@ export function useOrderSubmission(): OrderSubmission {
   }
 
   return {
-    submitDraft(draft) {
+    submitAttempt(input) {
       if (!context) return;
       clearAttemptFailure();
-      void runAttemptTask("submit", () => submitOrder(context, draft)).then(refreshAfterFailure);
+      void runAttemptTask("submit", () => startAttempt(context, input)).then(refreshAfterFailure);
     },
     retryAttempt(attempt) {
       if (!context) return;

@@ -3,7 +3,7 @@ import { PRICING_CALL_NAMES, type PricedBasket } from "@/features/basket";
 import { invalidateCalls, useApiQuery } from "@/providers";
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { createQuotedBasket } from "../orderDraft";
+import { createQuotedBasket } from "../attemptInput";
 
 /** Returns the server's quote for the basket, and the device's own until the server has answered. */
 export function useValidatedQuote({ basket, quote: localQuote }: PricedBasket): BasketQuote {

@@ -4,10 +4,10 @@ import type { StoredBasket } from "@/domain/checkout";
 import { addressInputSchema } from "@/domain/delivery";
 import { summariseQuote, type BasketQuote } from "@/domain/pricing";
 import { randomUUID } from "expo-crypto";
-import type { OrderDraft } from "./attempt/orderAttemptFlow";
+import type { AttemptInput } from "./attempt/orderAttemptFlow";
 
 type QuotedBasket = ParsedCallInput<"validateBasket">;
-type OrderDetails = Omit<OrderDraft["request"], keyof QuotedBasket | "orderId">;
+type OrderDetails = Omit<AttemptInput["request"], keyof QuotedBasket | "orderId">;
 
 /** Omits a deal code that does not apply, which the server would refuse. */
 export function createQuotedBasket(basket: StoredBasket, quote: BasketQuote): QuotedBasket {
@@ -18,11 +18,11 @@ export function createQuotedBasket(basket: StoredBasket, quote: BasketQuote): Qu
 }
 
 /** Returns a request with a new order id. */
-export function createOrderDraft(
+export function createAttemptInput(
   basket: StoredBasket,
   quote: BasketQuote,
   details: OrderDetails,
-): OrderDraft {
+): AttemptInput {
   const address =
     basket.fulfilment === "delivery" ? addressInputSchema.parse(details.address) : null;
   return {
