@@ -8,9 +8,8 @@ import {
   type Order,
 } from "@/domain/orders";
 import { useSession } from "@/stores";
-import { Icon, ListCard, ListRow } from "@/ui";
+import { ListCard, ListRow } from "@/ui";
 import Banknote from "lucide-react-native/icons/banknote";
-import Check from "lucide-react-native/icons/check";
 import CircleX from "lucide-react-native/icons/circle-x";
 import ClockPlus from "lucide-react-native/icons/clock-plus";
 import ShoppingBag from "lucide-react-native/icons/shopping-bag";
@@ -52,7 +51,7 @@ export function OrderActionList({ order, onOpenSheet }: Props): ReactNode {
         <ListRow
           icon={ShoppingBag}
           title={UNPAID_COLLECTION_STEP.label}
-          trailing={<Icon icon={Check} size={18} color="muted" />}
+          trailing={false}
           onPress={() => submitStep(UNPAID_COLLECTION_STEP)}
         />
       )}
@@ -60,7 +59,7 @@ export function OrderActionList({ order, onOpenSheet }: Props): ReactNode {
         <ListRow
           icon={Banknote}
           title={CASH_PAYMENT_STEP.label}
-          trailing={<Icon icon={Check} size={18} color="muted" />}
+          trailing={false}
           onPress={() => submitStep(CASH_PAYMENT_STEP)}
         />
       )}
