@@ -57,7 +57,7 @@ async function findStoredValues(values) {
   return values.filter((value) => databaseText.includes(value));
 }
 
-async function completeOrder({ id: orderId, fulfilment }) {
+async function advanceOrderToCompleted({ id: orderId, fulfilment }) {
   const { api } = await backend.createUser("staff");
   const readyAt = backend.clock.getNow().toISOString();
   await api.call("acceptOrder", { orderId, readyAt, allergiesAcknowledged: true });
@@ -85,7 +85,7 @@ async function storeCustomerData() {
     allergies: CONTACT.allergies,
     paymentMethod: "card",
   };
-  await completeOrder(
+  await advanceOrderToCompleted(
     await placeTestOrder(backend, customer, { ...orderDetails, dealCode: "WELCOME" }),
   );
   const { id: orderId } = await placeTestOrder(backend, customer, orderDetails);
@@ -142,7 +142,7 @@ test("keeps another customer's data", async () => {
 
 test("keeps the total of a past order", async () => {
   const order = await placeTestOrder(backend, customer, { paymentMethod: "card" });
-  await completeOrder(order);
+  await advanceOrderToCompleted(order);
 
   await deleteAccount();
 
@@ -154,7 +154,7 @@ test("keeps the total of a past order", async () => {
 });
 
 test("does not renew a one-per-customer deal for a new account at the same address", async () => {
-  await completeOrder(
+  await advanceOrderToCompleted(
     await placeTestOrder(backend, customer, { paymentMethod: "card", dealCode: "WELCOME" }),
   );
   await deleteAccount();
