@@ -15,9 +15,10 @@ function ReorderOffer({ order }: { order: Order }): ReactNode {
   if (!plan || plan.lines.length === 0) return null;
   return (
     <Card className="gap-3">
-      <View className="flex-row flex-wrap items-center justify-end gap-3">
+      <View className="flex-row flex-wrap items-center gap-3">
         <OrderPhoto lines={plan.lines} />
-        <View className="shrink grow basis-28">
+        {/* The text takes the spare width, so the button grows only when it wraps to its own row. */}
+        <View className="shrink grow-[100] basis-28">
           <Text role="heading" variant="subheading">
             Order again
           </Text>
@@ -28,7 +29,7 @@ function ReorderOffer({ order }: { order: Order }): ReactNode {
             {formatItemCountAndAmount(plan.lines, plan.subtotalPence)}
           </Text>
         </View>
-        <ReorderButton order={order} size="compact" />
+        <ReorderButton order={order} size="compact" className="grow" />
       </View>
       <ReorderAllergyBadge order={order} />
     </Card>
