@@ -49,6 +49,7 @@ function createScreenProject(platform) {
         "firebase/",
         "@firebase",
         "uuid",
+        "p-timeout",
       ]),
       "/node_modules/react-native-reanimated/plugin/",
       "/node_modules/@react-native/babel-preset/",
