@@ -98,6 +98,15 @@ test("asks a first-time customer for a name and phone number", async () => {
   });
 });
 
+test("refuses an empty phone number", async () => {
+  await renderCheckout({ getProfile: () => buildProfile({ phone: "" }) });
+
+  fireEvent.press(screen.getByText("Add your name and number"));
+  fireEvent.press(await screen.findByText("Save"));
+
+  expect(await screen.findByText(/^Enter a phone number/)).toBeOnTheScreen();
+});
+
 test("orders for the slot nearest to the picked time", async () => {
   await renderCheckout();
 
