@@ -67,14 +67,14 @@ function generateVersion(): number {
   return randomInt(2 ** 47);
 }
 
-export type MenuChange = { savedCategories: Category[]; deletedCategoryIds?: string[] };
+export type CategoryWrites = { savedCategories: Category[]; deletedCategoryIds?: string[] };
 
 /** Writes categories with new versions, and the manifest, so that the two always agree. */
 export function writeMenuChange(
   firestore: Firestore,
   transaction: Transaction,
   manifest: ManifestEntry[],
-  { savedCategories, deletedCategoryIds = [] }: MenuChange,
+  { savedCategories, deletedCategoryIds = [] }: CategoryWrites,
 ): void {
   const entriesById = new Map(manifest.map((entry) => [entry.id, entry]));
   for (const category of savedCategories) {
