@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { TEST_CARDS, type TestCardName } from "../../dev/functions/payments/testCards";
 
-export type PaymentOutcome = TestCardName | "wallet" | "cancel";
+type PaymentOutcome = TestCardName | "wallet" | "cancel";
 
 /** Returns the name of the button that finishes the payment. */
 async function selectOutcome(popup: Page, outcome: PaymentOutcome): Promise<string | RegExp> {
