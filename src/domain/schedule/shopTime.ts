@@ -1,10 +1,8 @@
 import dayjs from "dayjs";
-import timezonePlugin from "dayjs/plugin/timezone";
 import utcPlugin from "dayjs/plugin/utc";
 import type { Weekday } from "../settings";
 
 dayjs.extend(utcPlugin);
-dayjs.extend(timezonePlugin);
 
 /** A `Date`, or an ISO string from the API. */
 type Instant = Date | string;
@@ -14,14 +12,42 @@ const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 
+const formattersByTimezone = new Map<string, Intl.DateTimeFormat>();
+
+/**
+ * Requests no `timeZoneName`, unlike dayjs's timezone plugin. Hermes on iOS returns the "1" of
+ * "GMT+1" as a second minute part: https://github.com/facebook/hermes/issues/1601.
+ */
+function createFormatter(timeZone: string): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat("en-US", {
+    timeZone,
+    hour12: false,
+    year: "numeric",
+    month: "2-digit",
+    day: "2-digit",
+    hour: "2-digit",
+    minute: "2-digit",
+  });
+}
+
+/** `epochMs` must be a whole minute. */
+function lookUpUtcOffsetMs(epochMs: number, timezone: string): number {
+  const formatter = formattersByTimezone.get(timezone) ?? createFormatter(timezone);
+  formattersByTimezone.set(timezone, formatter);
+  const parts = formatter.formatToParts(epochMs);
+  const getPart = (type: string): number => Number(parts.find((part) => part.type === type)?.value);
+  const wallDateMs = Date.UTC(getPart("year"), getPart("month") - 1, getPart("day"));
+  // Hermes on Android formats the midnight hour as 24.
+  return wallDateMs + (getPart("hour") % 24) * HOUR_MS + getPart("minute") * MINUTE_MS - epochMs;
+}
+
 // A time-zone lookup costs up to a millisecond, and offsets change only on a quarter hour.
 const utcOffsetCache = new Map<string, number>();
 
 function getUtcOffsetMs(epochMs: number, timezone: string): number {
   const quarterHourStartMs = epochMs - (epochMs % QUARTER_HOUR_MS);
   const cacheKey = `${timezone} ${quarterHourStartMs}`;
-  const offsetMs =
-    utcOffsetCache.get(cacheKey) ?? dayjs(quarterHourStartMs).tz(timezone).utcOffset() * MINUTE_MS;
+  const offsetMs = utcOffsetCache.get(cacheKey) ?? lookUpUtcOffsetMs(quarterHourStartMs, timezone);
   utcOffsetCache.set(cacheKey, offsetMs);
   return offsetMs;
 }
