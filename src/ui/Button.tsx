@@ -68,7 +68,7 @@ export function Button({
       <Text
         variant="bodyStrong"
         color={color}
-        className={detail ? "shrink grow" : "shrink text-center"}
+        className={clsx("shrink", detail ? "mr-auto" : "text-center")}
       >
         {label}
       </Text>
