@@ -5,6 +5,9 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "./Icon";
 
+/** iOS and Android before 12 ignore this filter. */
+const GREYSCALE_STYLE = { filter: "grayscale(1)" };
+
 type Props = {
   /** Null, or a picture that fails to load, shows a tinted tile with an icon. */
   uri: string | null;
@@ -20,6 +23,7 @@ export function Photo({ uri, className, isDimmed = false, iconSize = 28 }: Props
   return (
     <View
       aria-hidden
+      style={isDimmed ? GREYSCALE_STYLE : undefined}
       className={clsx(
         "items-center justify-center overflow-hidden",
         hasPicture ? "bg-fill" : "bg-brand-tint",

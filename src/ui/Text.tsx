@@ -1,6 +1,6 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps } from "react-native";
+import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
 import { useColors, type ColorToken } from "./theme";
 
 const VARIANT_CLASSES = {
@@ -32,7 +32,8 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={clsx(VARIANT_CLASSES[variant], className)}
-      style={[{ color: colors[color] }, style]}
+      // NativeWind for the web mutates a style array, which React Compiler reuses across renders.
+      style={StyleSheet.flatten([{ color: colors[color] }, style])}
       {...props}
     />
   );
