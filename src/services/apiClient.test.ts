@@ -50,6 +50,15 @@ test("times out when the server does not answer", async () => {
   await expect(api.call("getSettings", {})).rejects.toMatchObject({ errorCode: "timeout" });
 });
 
+test("times out when the token refresh does not finish", async () => {
+  const api = await connectClient((_request, response) => response.json({ result: null }), {
+    getIdToken: () => new Promise(() => undefined),
+    timeoutMs: 50,
+  });
+
+  await expect(api.call("getSettings", {})).rejects.toMatchObject({ errorCode: "timeout" });
+});
+
 test.each([
   ["a dropped connection", (request) => request.socket.destroy()],
   ["a proxy's error page", (_request, response) => response.status(502).send("Bad gateway")],

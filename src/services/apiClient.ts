@@ -7,7 +7,8 @@ import {
   type CallOutput,
   type ErrorCode,
 } from "@/domain/api";
-import axios, { AxiosError, isAxiosError } from "axios";
+import axios, { isAxiosError } from "axios";
+import pTimeout, { TimeoutError } from "p-timeout";
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -26,14 +27,13 @@ type ApiClientOptions = {
 type CallableErrorBody = { error?: { message: string; details?: { errorCode?: ErrorCode } } };
 
 function convertToApiError(error: unknown): ApiError {
-  const axiosError = isAxiosError<CallableErrorBody | undefined>(error) ? error : undefined;
-  const response = axiosError?.response;
+  const response = isAxiosError<CallableErrorBody | undefined>(error) ? error.response : undefined;
   const refusal = response?.data?.error;
 
   if (refusal?.details?.errorCode) return new ApiError(refusal.details.errorCode, refusal.message);
   if (response?.status === 401) return new ApiError("unauthenticated", "Please sign in again.");
   if (refusal) return new ApiError("internal", UNEXPECTED_ERROR_MESSAGE);
-  if (axiosError?.code === AxiosError.ETIMEDOUT) {
+  if (error instanceof TimeoutError) {
     return new ApiError("timeout", "This is taking too long. Please try again.");
   }
   return new ApiError(
@@ -52,21 +52,28 @@ export function createApiClient({
     input: unknown,
     forceTokenRefresh: boolean,
   ): Promise<Output> {
-    try {
+    const abortController = new AbortController();
+
+    async function sendRequest(): Promise<Output> {
       const idToken = await getIdToken(forceTokenRefresh);
       const { data } = await axios.post<{ result?: Output }>(
         `${functionsUrl}/api/${name}`,
         { data: input },
         {
           headers: idToken ? { Authorization: `Bearer ${idToken}` } : {},
-          timeout: timeoutMs,
-          transitional: { clarifyTimeoutError: true },
+          signal: abortController.signal,
         },
       );
       // A captive Wi-Fi portal answers with status 200 and its own page.
       if (data.result === undefined) throw new Error(`Response has no result: callName=${name}`);
       return data.result;
+    }
+
+    try {
+      // axios's `timeout` excludes the token refresh, and Android reports it as a network error.
+      return await pTimeout(sendRequest(), { milliseconds: timeoutMs });
     } catch (error) {
+      abortController.abort();
       throw convertToApiError(error);
     }
   }

@@ -1,5 +1,6 @@
-import { getRoleFromClaims, type Role } from "@/domain/accounts";
+import { getRoleFromClaims, roleSchema, type Role } from "@/domain/accounts";
 import { ApiError } from "@/domain/api";
+import { readStoredValue, removeStoredValue, writeStoredValue } from "@/lib/storage";
 import {
   AuthErrorCodes,
   OAuthProvider,
@@ -11,7 +12,11 @@ import {
   type AuthError,
   type User,
 } from "firebase/auth";
+import { z } from "zod";
 import type { AppleCredential } from "./appleSignIn";
+
+const ROLE_STORAGE_KEY = "lastKnownRole";
+const storedRoleSchema = z.object({ userId: z.string(), role: roleSchema });
 
 export type Session = { userId: string; email: string | null; role: Role };
 
@@ -24,10 +29,22 @@ export type Authentication = {
   signOut(): Promise<void>;
 };
 
+/** Keeps staff mode, and its connection alert, available at an offline start. */
+function storeRole(session: Session | null): Promise<void> {
+  if (!session) return removeStoredValue(ROLE_STORAGE_KEY);
+  return writeStoredValue(ROLE_STORAGE_KEY, { userId: session.userId, role: session.role });
+}
+
+async function readStoredRole(userId: string): Promise<Role> {
+  const storedRole = await readStoredValue(ROLE_STORAGE_KEY, storedRoleSchema);
+  return storedRole?.userId === userId ? storedRole.role : "customer";
+}
+
 async function createSession(user: User): Promise<Session> {
   // Rejects when the token has expired offline. The listener runs again after the next refresh.
   const token = await user.getIdTokenResult().catch(() => null);
-  return { userId: user.uid, email: user.email, role: getRoleFromClaims(token?.claims) };
+  const role = token ? getRoleFromClaims(token.claims) : await readStoredRole(user.uid);
+  return { userId: user.uid, email: user.email, role };
 }
 
 /** Gives the failures that a user can act on a message of their own. */
@@ -47,7 +64,9 @@ export function createFirebaseAuthentication(auth: Auth): Authentication {
     subscribeToSession: (listener) =>
       onIdTokenChanged(auth, async (user) => {
         const session = user && (await createSession(user));
-        if (user?.uid === auth.currentUser?.uid) listener(session);
+        if (user?.uid !== auth.currentUser?.uid) return;
+        listener(session);
+        await storeRole(session);
       }),
     async getIdToken(forceRefresh) {
       await auth.authStateReady();

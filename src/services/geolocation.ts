@@ -6,6 +6,7 @@ import {
   PermissionStatus,
   requestForegroundPermissionsAsync,
 } from "expo-location";
+import pTimeout from "p-timeout";
 
 const POSITION_TIMEOUT_MS = 15_000;
 
@@ -18,15 +19,16 @@ export type Geolocation = {
   getPosition(): Promise<Coordinates | null>;
 };
 
-function getPosition(): Promise<Coordinates | null> {
-  return new Promise((resolve) => {
+async function getPosition(): Promise<Coordinates | null> {
+  try {
     // expo-location has no timeout of its own, and indoors it can wait indefinitely.
-    const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-    void getCurrentPositionAsync({ accuracy: Accuracy.High })
-      .then(({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }))
-      .catch(() => resolve(null))
-      .finally(() => clearTimeout(timer));
-  });
+    const { coords } = await pTimeout(getCurrentPositionAsync({ accuracy: Accuracy.High }), {
+      milliseconds: POSITION_TIMEOUT_MS,
+    });
+    return { lat: coords.latitude, lng: coords.longitude };
+  } catch {
+    return null;
+  }
 }
 
 export function createGeolocation(): Geolocation {

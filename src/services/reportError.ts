@@ -1,5 +1,6 @@
 import type { CallInput } from "@/domain/api";
 import Constants from "expo-constants";
+import pTimeout from "p-timeout";
 import { Platform } from "react-native";
 import type { ApiClient } from "./apiClient";
 
@@ -46,13 +47,8 @@ export function reportUncaughtErrors(api: ApiClient): void {
 
   ErrorUtils.setGlobalHandler(async (error, isFatal) => {
     const report = reportError(api, error, "exception");
-    if (isFatal) {
-      // The default handler terminates the app, which would abort the request.
-      await Promise.race([
-        report,
-        new Promise((resolve) => setTimeout(resolve, FATAL_REPORT_TIMEOUT_MS)),
-      ]);
-    }
+    // After a fatal error the default handler terminates the app, which would abort the request.
+    if (isFatal) await pTimeout(report, { milliseconds: FATAL_REPORT_TIMEOUT_MS, message: false });
     defaultHandler(error, isFatal);
   });
 
