@@ -1,17 +1,11 @@
 import { generateEmailAddress } from "../dev/testing/testBackend";
 import { grantRole } from "../functions/src/team/handlers";
 import { expect, test } from "./support";
+import { fillFields, pressButtons } from "./support/actions";
 import { presetReturningCustomer } from "./support/checkout";
 import { signInByCode } from "./support/signIn";
-import { pressButtons } from "./support/staffMenu";
 
 test.use({ isShopEmpty: true });
-
-async function fillFields(page, valuesByLabel) {
-  for (const [name, value] of Object.entries(valuesByLabel)) {
-    await page.getByRole("textbox", { name, exact: true }).fill(value);
-  }
-}
 
 test("a new owner sets the shop up with the app alone, and it takes a delivery order", async ({
   page,

@@ -1,6 +1,6 @@
 import { expect, test } from "./support";
+import { pressButtons } from "./support/actions";
 import { openBoard } from "./support/board";
-import { pressButtons } from "./support/staffMenu";
 
 test("a removed staff account is refused on its next call and loses staff mode", async ({
   page,

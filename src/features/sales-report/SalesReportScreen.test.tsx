@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { buildOrder } from "../../../dev/testing/builders";
 import { buildSalesReport } from "../../../dev/testing/buildSalesReport";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { pressControl } from "../../../dev/testing/screenActions";
 
 const ORDERS = [
   buildOrder({ status: "completed", paymentStatus: "paid", totalPence: 1000 }),
@@ -51,19 +52,17 @@ test("is closed to staff", async () => {
 test("shares the export of the selected period", async () => {
   const { fileSharing } = await renderSalesReport();
 
-  fireEvent.press(await screen.findByRole("radio", { name: "30 days" }));
-  fireEvent.press(await screen.findByRole("button", { name: "Export" }));
+  await pressControl("30 days", "radio");
+  await pressControl("Export");
 
-  await waitFor(() =>
-    expect(fileSharing.shareCsvFile).toHaveBeenCalledWith("takings-30.csv", "Order"),
-  );
+  expect(fileSharing.shareCsvFile).toHaveBeenCalledWith("takings-30.csv", "Order");
 });
 
 test("says when the share sheet fails", async () => {
   const fileSharing = { shareCsvFile: jest.fn().mockRejectedValue(new Error("Disk full")) };
   await renderSalesReport({ services: { fileSharing } });
 
-  fireEvent.press(await screen.findByRole("button", { name: "Export" }));
+  await pressControl("Export");
 
   expect(
     await screen.findByText("We couldn't share the file. Please try again."),
