@@ -1,15 +1,14 @@
 import type { Role } from "@/domain/accounts";
 import { ApiError } from "@/domain/api";
 import { isOrderLive, type Order } from "@/domain/orders";
-import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 import { createFakeAlertPlayer, type FakeAlertPlayer } from "./fakes/alertPlayer";
 import type { FakeHandlers } from "./fakes/apiClient";
 import { createFakePrinter, type FakePrinter } from "./fakes/printer";
 import { renderApp } from "./renderApp";
+import { advanceTime } from "./screenActions";
 
-/** Longer than an order's double-tap interval, and shorter than the poll interval. */
-const ACTION_DURATION_MS = 400;
+const FIRST_POLL_DURATION_MS = 400;
 
 type BoardOptions = { url?: string; role?: Role; windowWidth?: number; handlers?: FakeHandlers };
 
@@ -21,15 +20,6 @@ type RenderedBoard = {
   alertPlayer: FakeAlertPlayer;
   printer: FakePrinter;
 };
-
-export function advanceTime(durationMs: number): Promise<void> {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-export async function pressControl(name: string | RegExp, role = "button"): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(ACTION_DURATION_MS);
-}
 
 /** Renders staff mode over an in-memory server that applies each staff call without checking it. */
 export async function renderBoard(
@@ -79,6 +69,6 @@ export async function renderBoard(
       ...handlers,
     },
   });
-  await advanceTime(ACTION_DURATION_MS);
+  await advanceTime(FIRST_POLL_DURATION_MS);
   return { ordersById, changeOrder, ...services };
 }

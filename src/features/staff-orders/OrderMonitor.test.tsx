@@ -1,8 +1,10 @@
 import { ApiError } from "@/domain/api";
-import { screen } from "@testing-library/react-native";
+import { onlineManager } from "@tanstack/react-query";
+import { act, screen } from "@testing-library/react-native";
 import { useKeepAwake } from "expo-keep-awake";
 import { buildOrderInStatus, buildScheduledOrder } from "../../../dev/testing/boardOrders";
-import { advanceTime, pressControl, renderBoard } from "../../../dev/testing/renderBoard";
+import { renderBoard } from "../../../dev/testing/renderBoard";
+import { advanceTime, fillField, pressControl } from "../../../dev/testing/screenActions";
 import { selectColumn } from "./useBoardStore";
 
 jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
@@ -46,12 +48,37 @@ describe("a new order", () => {
     expect(alertPlayer.playedSounds).toEqual(expectedSounds);
   });
 
-  test("leads to the board from another staff screen", async () => {
-    await renderBoard([buildOrderInStatus("placed")], { url: "/staff/scheduled" });
+  test("sounds its alert while the device wrongly reports no connection", async () => {
+    const { alertPlayer, ordersById } = await renderBoard([]);
+    await act(async () => onlineManager.setOnline(false));
+    const order = buildOrderInStatus("placed");
+
+    ordersById.set(order.id, order);
+    await advanceTime(2 * POLL_INTERVAL_MS);
+
+    expect(alertPlayer.playedSounds).toEqual(["newOrder"]);
+  });
+
+  test("leads to the New column from another column", async () => {
+    selectColumn("ready");
+    await renderBoard([buildOrderInStatus("placed")]);
 
     await pressControl("View");
 
     expect(screen.getByRole("radio", { name: "New 1" })).toBeChecked();
+  });
+
+  test("can be accepted from a form, which keeps its values", async () => {
+    await renderBoard([buildOrderInStatus("placed")], {
+      url: "/staff/manage/kitchen",
+      role: "manager",
+    });
+    await fillField("Preparation time", "35");
+
+    await pressControl("View");
+    await pressControl("Accept order");
+
+    expect(screen.getByLabelText("Preparation time")).toHaveDisplayValue("35");
   });
 });
 
@@ -106,7 +133,7 @@ test("alerts when a scheduled order joins the Accepted column", async () => {
   await advanceTime(10_000);
 
   expect(screen.getByText("Accepted 1")).toBeOnTheScreen();
-  expect(screen.getByText("Time to cook order 142")).toBeOnTheScreen();
+  expect(screen.getByText("Start order 142")).toBeOnTheScreen();
   expect(alertPlayer.playedSounds).toContain("newOrder");
 });
 

@@ -9,7 +9,7 @@ import { CancellationAlert, CookingDueAlert, NewOrderAlert } from "./components/
 import { useBoardAlerts } from "./hooks/useBoardAlerts";
 import { useBoardPolling } from "./hooks/useBoardQuery";
 import { useRepeatingSound } from "./hooks/useRepeatingSound";
-import { BOARD_PATH } from "./navigation";
+import { BOARD_PATH, openOrder } from "./navigation";
 
 /** Wraps every staff screen: polls the live orders, and sounds and shows their alerts. */
 export function OrderMonitor({ children }: PropsWithChildren): ReactNode {
@@ -45,7 +45,8 @@ export function OrderMonitor({ children }: PropsWithChildren): ReactNode {
           {isPollFailing && <ConnectionAlert />}
           <CancellationAlert orders={cancelledOrders} />
           <CookingDueAlert orders={cookingDueOrders} />
-          {showsNewOrderAlert && <NewOrderAlert orders={newOrders} />}
+          {/* The order opens above the current screen, so a form there keeps its values. */}
+          {showsNewOrderAlert && <NewOrderAlert orders={newOrders} onView={openOrder} />}
         </View>
       )}
       {/* The banners already clear the status bar. */}

@@ -1,5 +1,5 @@
 import { ApiError } from "@/domain/api";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import {
   buildCardFields,
   buildOrderInStatus,
@@ -9,7 +9,9 @@ import {
 } from "../../../dev/testing/boardOrders";
 import { buildSettings } from "../../../dev/testing/builders";
 import { renderApp } from "../../../dev/testing/renderApp";
-import { advanceTime, pressControl, renderBoard } from "../../../dev/testing/renderBoard";
+import { renderBoard } from "../../../dev/testing/renderBoard";
+import { advanceTime, fillField, pressControl } from "../../../dev/testing/screenActions";
+import { DOUBLE_TAP_INTERVAL_MS } from "./hooks/useOrderMutation";
 import { selectColumn } from "./useBoardStore";
 
 beforeEach(() => selectColumn("new"));
@@ -56,11 +58,27 @@ test("takes one step on a double tap", async () => {
   const { ordersById } = await renderBoard([order]);
   await pressControl("Accepted 1", "radio");
 
-  fireEvent.press(screen.getByText("Start preparing"));
-  await advanceTime(150);
+  await pressControl(/^Start preparing/);
   await pressControl(/^Mark ready/);
 
   expect(ordersById.get(order.id).status).toBe("preparing");
+});
+
+test.each([
+  [0, "placed"],
+  [DOUBLE_TAP_INTERVAL_MS, "accepted"],
+])("a tap %d ms after a card moves up leaves its order %s", async (delayMs, expectedStatus) => {
+  const secondOrder = buildOrderInStatus("placed", { number: 2 });
+  const { ordersById } = await renderBoard([
+    buildOrderInStatus("placed", { number: 1 }),
+    secondOrder,
+  ]);
+  await pressControl(/^Accept.*order 1/);
+
+  await advanceTime(delayMs);
+  await pressControl(/^Accept.*order 2/);
+
+  expect(ordersById.get(secondOrder.id).status).toBe(expectedStatus);
 });
 
 test("completes and pays a cash collection in one tap", async () => {
@@ -154,11 +172,19 @@ describe("history", () => {
     expect(await screen.findByText("Lee")).toBeOnTheScreen();
   });
 
+  test("tells a no-show from other cancellations", async () => {
+    const orders = [buildOrderInStatus("cancelled", { terminationCause: "no_show" })];
+
+    await renderHistory(() => ({ orders, nextBeforeNumber: null }));
+
+    expect(await screen.findByText("No-show")).toBeOnTheScreen();
+  });
+
   test("searches by the digits of what was typed", async () => {
     const listOrderHistory = jest.fn(() => ({ orders: [], nextBeforeNumber: null }));
     await renderHistory(listOrderHistory);
 
-    fireEvent.changeText(screen.getByLabelText("Search by order number"), "#143");
+    await fillField("Search by order number", "#143");
 
     expect(await screen.findByText("No order 143")).toBeOnTheScreen();
     expect(listOrderHistory).toHaveBeenLastCalledWith({ orderNumber: 143, beforeNumber: null });

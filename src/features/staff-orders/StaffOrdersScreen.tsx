@@ -1,14 +1,13 @@
 import { buildBoard } from "@/domain/board";
 import { formatCount } from "@/domain/text";
 import { useNow } from "@/features/shop";
-import { SetupReminder } from "@/features/staff-settings";
-import { CardListSkeleton, EmptyState, Screen, useAnnouncement } from "@/ui";
+import { PauseNotice, SetupReminder } from "@/features/staff-settings";
+import { EmptyState, Screen, useAnnouncement } from "@/ui";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { BoardHeader } from "./components/board/BoardHeader";
-import { PhoneBoard } from "./components/board/PhoneBoard";
-import { ScheduledOrdersLink } from "./components/board/ScheduledOrdersLink";
+import { PhoneBoard, PhoneBoardSkeleton } from "./components/board/PhoneBoard";
 import { TabletBoard, TabletBoardSkeleton } from "./components/board/TabletBoard";
 import { useBoardQuery, useIsPollFailing } from "./hooks/useBoardQuery";
 
@@ -32,12 +31,11 @@ function BoardContent({ now }: { now: Date }): ReactNode {
       />
     );
   }
-  if (!board) return isTablet ? <TabletBoardSkeleton /> : <CardListSkeleton />;
-  return (
-    <>
-      {isTablet ? <TabletBoard board={board} now={now} /> : <PhoneBoard board={board} now={now} />}
-      <ScheduledOrdersLink orders={board.scheduled} now={now} />
-    </>
+  if (!board) return isTablet ? <TabletBoardSkeleton /> : <PhoneBoardSkeleton />;
+  return isTablet ? (
+    <TabletBoard board={board} now={now} />
+  ) : (
+    <PhoneBoard board={board} now={now} />
   );
 }
 
@@ -46,11 +44,8 @@ export function StaffOrdersScreen(): ReactNode {
   return (
     <Screen isFullWidth>
       <BoardHeader now={now} />
-      <View className="gap-3 px-4">
-        <SetupReminder />
-        {/* Gives the gap a second child, so that there is a margin only below a visible reminder. */}
-        <View />
-      </View>
+      <PauseNotice className="mx-4 mb-3" />
+      <SetupReminder className="mx-4 mb-3" />
       <BoardContent now={now} />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { isOrderOverdue, type BoardColumn } from "@/domain/board";
+import type { AddressSnapshot } from "@/domain/delivery";
 import { isOrderInProgress, isOrderTerminated, type Order } from "@/domain/orders";
 import { describeOrderStatus } from "@/domain/receipts";
 import type { Tone } from "@/ui";
@@ -59,6 +60,11 @@ export function getOrderTone(order: Order, now: Date): Tone {
 export function getStaffStatusLabel(order: Pick<Order, "status" | "fulfilment">): string {
   if (order.status === "placed") return "New";
   return order.status === "rejected" ? "Rejected" : describeOrderStatus(order);
+}
+
+/** The no-break space keeps the postcode on one line. */
+export function formatDeliveryAddress({ line1, postcode }: AddressSnapshot): string {
+  return `${line1}, ${postcode.replace(" ", "\u00A0")}`;
 }
 
 /** `contactName` is empty after account deletion. */

@@ -37,7 +37,10 @@ function DeliveryUnavailableNotice({ settings: { postcode }, areaBounds }: Props
           ? "To deliver, add your shop's address first."
           : `We can't find ${postcode} on the delivery map. To deliver, check your postcode and save it again.`
       }
-      action={{ label: "Shop details", onPress: () => router.push("/staff/manage/shop-details") }}
+      action={{
+        label: "Shop details",
+        onPress: () => router.navigate("/staff/manage/shop-details"),
+      }}
     />
   );
 }

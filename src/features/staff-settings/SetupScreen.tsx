@@ -19,19 +19,19 @@ const STEP_DEFINITIONS: Record<SetupStep, StepDefinition> = {
     title: "Shop details",
     description: "Your address and phone number",
     actionLabel: "Add shop details",
-    openScreen: () => router.push("/staff/manage/shop-details"),
+    openScreen: () => router.navigate("/staff/manage/shop-details"),
   },
   hours: {
     title: "Opening hours",
     description: "When customers can order",
     actionLabel: "Set opening hours",
-    openScreen: () => router.push("/staff/manage/hours"),
+    openScreen: () => router.navigate("/staff/manage/hours"),
   },
   delivery: {
     title: "Delivery",
     description: "How far you go, or collection only",
     actionLabel: "Choose delivery or collection",
-    openScreen: () => router.push("/staff/manage/delivery"),
+    openScreen: () => router.navigate("/staff/manage/delivery"),
   },
   menu: {
     title: "Menu",

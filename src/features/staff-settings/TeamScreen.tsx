@@ -10,6 +10,8 @@ import {
   Screen,
   ScreenBody,
   Section,
+  Skeleton,
+  SkeletonBlock,
   StackHeader,
   Text,
 } from "@/ui";
@@ -83,12 +85,27 @@ function TeamList({
   );
 }
 
+function TeamSkeleton(): ReactNode {
+  return (
+    <Skeleton className="gap-2 px-4 pt-1">
+      <SkeletonBlock className="h-6 w-24" />
+      <SkeletonBlock className="h-16" />
+      <SkeletonBlock className="mt-2 h-6 w-14" />
+      <SkeletonBlock className="h-32" />
+    </Skeleton>
+  );
+}
+
 export function TeamScreen(): ReactNode {
   const teamQuery = useApiQuery("listTeam", {});
   return (
     <Screen>
       <StackHeader title="Team" fallbackHref={SETTINGS_HREF} />
-      <QueryContent query={teamQuery} errorTitle="We couldn't load your team">
+      <QueryContent
+        query={teamQuery}
+        errorTitle="We couldn't load your team"
+        skeleton={<TeamSkeleton />}
+      >
         {(team) => <TeamList team={team} onRefresh={teamQuery.refetch} />}
       </QueryContent>
     </Screen>

@@ -1,5 +1,6 @@
 export { ClosedDatesScreen } from "./ClosedDatesScreen";
-export { PauseSheet } from "./components/PauseSheet";
+export { PauseButton } from "./components/PauseButton";
+export { PauseNotice } from "./components/PauseNotice";
 export { SetupReminder } from "./components/SetupReminder";
 export { DeliverySettingsScreen } from "./DeliverySettingsScreen";
 export { KitchenSettingsScreen } from "./KitchenSettingsScreen";

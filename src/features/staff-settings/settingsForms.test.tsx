@@ -1,10 +1,10 @@
 import { ApiError } from "@/domain/api";
 import { DEFAULT_SHOP_SETTINGS } from "@/domain/settings";
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { buildDailyHours, buildSettings } from "../../../dev/testing/builders";
 import { renderApp } from "../../../dev/testing/renderApp";
 import { renderWithHandler, renderWithShop } from "../../../dev/testing/renderSettings";
-import { fillField, pressControl } from "../../../dev/testing/screenActions";
+import { advanceTime, fillField, pressControl } from "../../../dev/testing/screenActions";
 
 test("Shop details shows a malformed postcode's error", async () => {
   await renderApp("/staff/manage/shop-details", { role: "manager" });
@@ -40,6 +40,15 @@ describe("Opening hours", () => {
     expect(updateHours).toHaveBeenCalledWith({
       hours: buildDailyHours({ open: "12:00", close: "14:00" }, { open: "17:00", close: "01:00" }),
     });
+  });
+
+  test("restores a day's intervals when it is switched back on", async () => {
+    await renderApp("/staff/manage/hours", { role: "manager" });
+
+    await pressControl("Open on Monday", "switch");
+    await pressControl("Open on Monday", "switch");
+
+    expect(screen.getByLabelText("Monday closing time")).toHaveDisplayValue("01:00");
   });
 
   test("asks before discarding a closed day", async () => {
@@ -145,7 +154,7 @@ describe("Kitchen", () => {
     await fillField("Preparation time", "35");
 
     settings = buildSettings({ autoRejectMinutes: 10 });
-    await act(() => jest.advanceTimersByTimeAsync(61_000));
+    await advanceTime(61_000);
     await pressControl("Save");
 
     expect(updateKitchen).toHaveBeenCalledWith({

@@ -1,7 +1,12 @@
 import { formatPhoneNumber } from "@/domain/accounts";
 import { formatDistance, isDeliveryOffered, type AreaBounds } from "@/domain/delivery";
 import { formatPenceCompact } from "@/domain/money";
-import { formatCalendarDate, formatOpeningIntervals } from "@/domain/schedule";
+import {
+  formatCalendarDate,
+  formatOpeningIntervals,
+  formatShopTime,
+  getTimedPauseEnd,
+} from "@/domain/schedule";
 import {
   countOpenWeekdays,
   listUpcomingClosedRanges,
@@ -11,9 +16,15 @@ import {
 } from "@/domain/settings";
 import { formatCount } from "@/domain/text";
 
-export function summariseShopDetails({ addressLine, phone }: ShopSettings): string {
+/** Completes "Paused until …". */
+export function describePauseEnd(settings: ShopSettings, now: Date): string {
+  const pauseEnd = getTimedPauseEnd(settings, now);
+  return pauseEnd ? formatShopTime(pauseEnd, settings.timezone) : "you resume";
+}
+
+export function summariseShopDetails({ addressLine, postcode, phone }: ShopSettings): string {
   if (addressLine === "") return "Add your address and phone number";
-  return `${addressLine} · ${formatPhoneNumber(phone)}`;
+  return `${addressLine}, ${postcode}\n${formatPhoneNumber(phone)}`;
 }
 
 export function summariseHours({ hours }: ShopSettings): string {
@@ -49,5 +60,5 @@ export function summariseKitchen({ prepMinutes, maxOrdersPerSlot }: ShopSettings
     maxOrdersPerSlot === null
       ? "no slot limit"
       : `${formatCount(maxOrdersPerSlot, "order")} a slot`;
-  return `${prepMinutes} min to prepare · ${capacity}`;
+  return `${prepMinutes} min prep · ${capacity}`;
 }

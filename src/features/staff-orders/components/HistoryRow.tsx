@@ -12,6 +12,9 @@ type Props = { order: Order; now: Date; timezone: string };
 export function HistoryRow({ order, now, timezone }: Props): ReactNode {
   const placedAt = order.placedAt ?? order.createdAt;
   const placedText = `${formatRelativeDay(placedAt, now, timezone)} ${formatShopTime(placedAt, timezone)}`;
+  // Unlike any other cancellation, a no-show keeps its payment.
+  const statusLabel = order.terminationCause === "no_show" ? "No-show" : getStaffStatusLabel(order);
+
   return (
     <Pressable
       role="button"
@@ -41,7 +44,7 @@ export function HistoryRow({ order, now, timezone }: Props): ReactNode {
           </Text>
         )}
       </View>
-      <Badge tone={getOrderTone(order, now)} label={getStaffStatusLabel(order)} />
+      <Badge tone={getOrderTone(order, now)} label={statusLabel} />
     </Pressable>
   );
 }

@@ -1,5 +1,5 @@
 import type { Order } from "@/domain/orders";
-import { useConnectivity, useServices } from "@/providers";
+import { useServices } from "@/providers";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { createBoardQueryOptions } from "../orderQueries";
 
@@ -22,9 +22,9 @@ export function useBoardQuery(): UseQueryResult<Order[]> {
   return useQuery(createBoardQueryOptions(api));
 }
 
+/** Ignores the connection that the device reports, which can be wrong while orders still arrive. */
 export function useIsPollFailing(): boolean {
-  const isOffline = useConnectivity() === "offline";
   const { isSuccess, errorUpdateCount } = useBoardQuery();
   // A query without data leaves the error status during each new attempt.
-  return isOffline || (!isSuccess && errorUpdateCount > 0);
+  return !isSuccess && errorUpdateCount > 0;
 }

@@ -6,8 +6,7 @@ import { playSuccessHaptic, showToast } from "@/ui";
 import { useIsMutating, useMutation, useQueryClient } from "@tanstack/react-query";
 import { cacheOrder, refreshBoard } from "../orderQueries";
 
-/** A change stays pending this much longer, so that a double tap cannot take the next step too. */
-const DOUBLE_TAP_INTERVAL_MS = 300;
+export const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /** Makes the calls of one staff action, and resolves to the changed order. */
 type OrderChange = (api: ApiClient) => Promise<Order>;
@@ -39,6 +38,7 @@ export function useOrderMutation(order: Order, { onSuccess, onError }: Callbacks
       // A cache write restarts the poll interval, so a run of taps would otherwise delay new orders.
       void refreshBoard(queryClient);
       void invalidateCalls(queryClient, ["getStaffOrder", "listOrderHistory"]);
+      // The change stays pending, so that a double tap cannot take the next step too.
       await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
     },
   });

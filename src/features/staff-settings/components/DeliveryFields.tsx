@@ -38,7 +38,7 @@ export function DeliveryFields({ control, shop, maxRadiusM }: Props): ReactNode 
         format="pounds"
         label="Free delivery from"
         selectTextOnFocus
-        hint="Before any discount. Leave it empty to always charge the fee."
+        hint="Before any discount. Leave empty to always charge."
       />
       <FormNumberField
         control={control}

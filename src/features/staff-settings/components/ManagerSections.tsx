@@ -35,25 +35,25 @@ export function ManagerSections({ shop }: { shop: CallOutput<"getSettings"> }): 
             icon={MapPin}
             title="Shop details"
             subtitle={summariseShopDetails(settings)}
-            onPress={() => router.push("/staff/manage/shop-details")}
+            onPress={() => router.navigate("/staff/manage/shop-details")}
           />
           <ListRow
             icon={Clock}
             title="Opening hours"
             subtitle={summariseHours(settings)}
-            onPress={() => router.push("/staff/manage/hours")}
+            onPress={() => router.navigate("/staff/manage/hours")}
           />
           <ListRow
             icon={CalendarOff}
             title="Closed dates"
             subtitle={summariseClosedDates(settings, today)}
-            onPress={() => router.push("/staff/manage/closed-dates")}
+            onPress={() => router.navigate("/staff/manage/closed-dates")}
           />
           <ListRow
             icon={Users}
             title="Team"
             subtitle="Who can use staff mode"
-            onPress={() => router.push("/staff/manage/team")}
+            onPress={() => router.navigate("/staff/manage/team")}
           />
         </ListCard>
       </Section>
@@ -63,13 +63,13 @@ export function ManagerSections({ shop }: { shop: CallOutput<"getSettings"> }): 
             icon={Bike}
             title="Delivery"
             subtitle={summariseDelivery(settings, areaBounds)}
-            onPress={() => router.push("/staff/manage/delivery")}
+            onPress={() => router.navigate("/staff/manage/delivery")}
           />
           <ListRow
             icon={ChefHat}
             title="Kitchen"
             subtitle={summariseKitchen(settings)}
-            onPress={() => router.push("/staff/manage/kitchen")}
+            onPress={() => router.navigate("/staff/manage/kitchen")}
           />
           <ListRow
             icon={CreditCard}

@@ -24,7 +24,7 @@ export function MemberSheet({ member, isLastManager, onClose }: Props): ReactNod
     return (
       <ConfirmationSheet
         title={isCurrentUser ? "Leave the team?" : "Remove from the team?"}
-        message={`${isCurrentUser ? "You" : email} will lose staff mode straight away, but can still order as a customer.`}
+        message={`${isCurrentUser ? "You" : member.name || email} will lose staff mode straight away, but can still order as a customer.`}
         confirmLabel="Remove"
         cancelLabel="Keep on the team"
         isLoading={removal.isPending}

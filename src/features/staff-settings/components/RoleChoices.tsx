@@ -6,7 +6,7 @@ import { View } from "react-native";
 
 const ROLE_DESCRIPTIONS: Record<TeamRole, string> = {
   staff: "Handles orders, pauses ordering and marks dishes sold out",
-  manager: "Also sees takings and changes the menu, settings and team",
+  manager: "Also gives refunds, sees takings and changes the menu, settings and team",
 };
 
 type Props = { selectedRole: TeamRole; onChange(role: TeamRole): void };

@@ -57,8 +57,9 @@ export function SettingsForm<Name extends SectionCallName, Values extends FieldV
       onSuccess: () => showToast(savedMessage),
       onError(failure) {
         const fieldName = findRefusedField(failure);
-        if (fieldName)
+        if (fieldName) {
           form.setError(fieldName, { message: failure.message }, { shouldFocus: true });
+        }
       },
     });
   }

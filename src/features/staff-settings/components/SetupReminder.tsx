@@ -1,5 +1,6 @@
 import { useSession } from "@/stores";
 import { Icon, Text } from "@/ui";
+import { clsx } from "clsx";
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Store from "lucide-react-native/icons/store";
@@ -9,7 +10,7 @@ import { useRemainingSetupSteps } from "../hooks/useRemainingSetupSteps";
 import { SetupProgress } from "./SetupProgress";
 
 /** Leads a manager to the checklist. Renders nothing for other roles, or once every step is done. */
-export function SetupReminder(): ReactNode {
+export function SetupReminder({ className }: { className?: string }): ReactNode {
   const session = useSession();
   const { data: remainingSteps = [] } = useRemainingSetupSteps();
   if (session?.role !== "manager" || remainingSteps.length === 0) return null;
@@ -17,8 +18,11 @@ export function SetupReminder(): ReactNode {
   return (
     <Pressable
       role="button"
-      onPress={() => router.push("/staff/manage/setup")}
-      className="gap-3 rounded-card border border-brand bg-brand-tint p-4 active:opacity-70"
+      onPress={() => router.navigate("/staff/manage/setup")}
+      className={clsx(
+        "gap-3 rounded-card border border-brand bg-brand-tint p-4 active:opacity-70",
+        className,
+      )}
     >
       <View className="flex-row items-center gap-3">
         <Icon icon={Store} size={24} color="brand" />

@@ -1,6 +1,6 @@
 import { MAX_INTERVALS_PER_DAY, type OpeningInterval } from "@/domain/settings";
 import { Text, TextButton, Toggle } from "@/ui";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { OpeningIntervalRow } from "./OpeningIntervalRow";
 
@@ -27,6 +27,12 @@ export function WeekdayHoursEditor({
   onCopyToAllDays,
 }: Props): ReactNode {
   const isOpen = intervals.length > 0;
+  const [intervalsToRestore, setIntervalsToRestore] = useState([DINNER_INTERVAL]);
+
+  function toggleDay(): void {
+    if (isOpen) setIntervalsToRestore(intervals);
+    onChange(isOpen ? [] : intervalsToRestore);
+  }
 
   function replaceInterval(replacedIndex: number, replacements: OpeningInterval[]): void {
     onChange(
@@ -43,11 +49,7 @@ export function WeekdayHoursEditor({
         <Text variant="small" color="muted">
           {isOpen ? "Open" : "Closed"}
         </Text>
-        <Toggle
-          label={`Open on ${dayName}`}
-          isOn={isOpen}
-          onChange={(isOn) => onChange(isOn ? [DINNER_INTERVAL] : [])}
-        />
+        <Toggle label={`Open on ${dayName}`} isOn={isOpen} onChange={toggleDay} />
       </View>
       <View className="gap-2">
         {intervals.map((interval, index) => (

@@ -5,7 +5,7 @@ import BellRing from "lucide-react-native/icons/bell-ring";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import CircleX from "lucide-react-native/icons/circle-x";
 import type { ReactNode } from "react";
-import { openColumn, openOrder } from "../../navigation";
+import { openOrder } from "../../navigation";
 import { dismissAlert } from "../../useBoardStore";
 import { AlertBanner } from "./AlertBanner";
 
@@ -37,21 +37,25 @@ export function CookingDueAlert({ orders }: Props): ReactNode {
   return (
     <AlertBanner
       icon={CalendarClock}
-      title={`Time to cook order ${order.number}${formatBacklog(orders)}`}
-      message="It's now in Accepted."
+      title={`Start order ${order.number}${formatBacklog(orders)}`}
+      message="It's time to cook."
       action={{ label: "Dismiss", onPress: () => dismissAlert("cookingDue", order.id) }}
       onPress={() => openOrder(order)}
     />
   );
 }
 
-export function NewOrderAlert({ orders }: Props): ReactNode {
-  if (orders.length === 0) return null;
+export function NewOrderAlert({
+  orders,
+  onView,
+}: Props & { onView(oldestOrder: Order): void }): ReactNode {
+  const [order] = orders;
+  if (!order) return null;
   return (
     <AlertBanner
       icon={BellRing}
       title={`${formatCount(orders.length, "new order")} waiting`}
-      action={{ label: "View", onPress: () => openColumn("new") }}
+      action={{ label: "View", onPress: () => onView(order) }}
     />
   );
 }

@@ -12,8 +12,9 @@ import { getStaffStatusLabel } from "../../orderDisplay";
 
 function PaymentBadge({ order }: { order: Order }): ReactNode {
   const total = formatPence(order.totalPence);
-  if (order.refundedPence > 0)
+  if (order.refundedPence > 0) {
     return <Badge label={`Refunded ${formatPence(order.refundedPence)}`} />;
+  }
   if (order.paymentStatus === "paid") return <Badge tone="success" label="Paid" />;
   if (order.paymentStatus === "cash_due") {
     return <Badge tone="warning" icon={Banknote} label={`Cash due ${total}`} />;

@@ -1,24 +1,19 @@
-import { listKitchenOptionLabels, type Order, type OrderLine } from "@/domain/orders";
+import type { Order, OrderLine } from "@/domain/orders";
 import { Text } from "@/ui";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { getCustomerName } from "../../orderDisplay";
+import { formatDeliveryAddress, getCustomerName } from "../../orderDisplay";
+import { LineInstructions } from "../LineInstructions";
 
 const MAX_LINE_COUNT = 6;
 
 function CardLine({ line }: { line: OrderLine }): ReactNode {
-  const options = listKitchenOptionLabels(line).join(", ");
   return (
     <View className="flex-row gap-1">
       <Text className="min-w-6 text-right">{`${line.quantity} ×`}</Text>
       <View className="flex-1">
         <Text>{line.nameSnapshot}</Text>
-        {options !== "" && (
-          <Text variant="small" color="muted" numberOfLines={3}>
-            {options}
-          </Text>
-        )}
-        {line.note !== "" && <Text variant="smallStrong" color="warning">{`“${line.note}”`}</Text>}
+        <LineInstructions line={line} />
       </View>
     </View>
   );
@@ -37,7 +32,7 @@ export function OrderCardLines({ order }: { order: Order }): ReactNode {
       <Text variant="bodyStrong" numberOfLines={2}>
         {getCustomerName(order)}
       </Text>
-      {address && <Text>{`${address.line1}, ${address.postcode}`}</Text>}
+      {address && <Text>{formatDeliveryAddress(address)}</Text>}
       {lines.slice(0, MAX_LINE_COUNT).map((line, index) => (
         <CardLine key={index} line={line} />
       ))}

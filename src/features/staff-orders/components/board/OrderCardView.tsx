@@ -48,8 +48,9 @@ type ActionProps = {
 };
 
 function CardAction({ order, slotReadyTime, deferredCookingTime }: ActionProps): ReactNode {
-  if (order.status === "placed")
+  if (order.status === "placed") {
     return <QuickAcceptButton order={order} slotReadyTime={slotReadyTime} />;
+  }
   if (deferredCookingTime === null) return <NextStepButton order={order} variant="secondary" />;
   // Starting early cannot be undone, so only the order's own screen offers it.
   return <Text variant="small" color="muted">{`Cook from ${deferredCookingTime}`}</Text>;

@@ -1,4 +1,5 @@
 import { formatPhoneNumber } from "@/domain/accounts";
+import type { AddressSnapshot } from "@/domain/delivery";
 import type { Order } from "@/domain/orders";
 import { dialPhoneNumber, FULFILMENT_DISPLAY } from "@/features/shop";
 import { ListCard, ListRow, showToast } from "@/ui";
@@ -7,25 +8,24 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import Phone from "lucide-react-native/icons/phone";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
+import { formatDeliveryAddress } from "../../orderDisplay";
 
-function openMapsApp(address: string): void {
+function openMapsApp({ line1, postcode }: AddressSnapshot): void {
   const scheme = Platform.OS === "ios" ? "maps" : "geo";
-  openURL(`${scheme}:0,0?q=${encodeURIComponent(address)}`).catch(() =>
-    showToast("This device has no maps app."),
-  );
+  const query = encodeURIComponent(`${line1}, ${postcode}`);
+  openURL(`${scheme}:0,0?q=${query}`).catch(() => showToast("This device has no maps app."));
 }
 
 export function CustomerCard({ order }: { order: Order }): ReactNode {
-  const { addressSnapshot, contactName, phone } = order;
+  const { addressSnapshot: address, contactName, phone } = order;
   const fulfilment = FULFILMENT_DISPLAY[order.fulfilment];
-  const address = addressSnapshot && `${addressSnapshot.line1}, ${addressSnapshot.postcode}`;
   return (
     <ListCard>
       {address ? (
         <ListRow
           icon={MapPin}
-          title={address}
-          subtitle={addressSnapshot.notes || fulfilment.label}
+          title={formatDeliveryAddress(address)}
+          subtitle={address.notes || fulfilment.label}
           onPress={() => openMapsApp(address)}
         />
       ) : (
@@ -34,8 +34,8 @@ export function CustomerCard({ order }: { order: Order }): ReactNode {
       {phone !== "" && (
         <ListRow
           icon={Phone}
-          title={`${contactName} · ${formatPhoneNumber(phone)}`}
-          subtitle="Call customer"
+          title={contactName}
+          subtitle={`Call ${formatPhoneNumber(phone)}`}
           onPress={() => dialPhoneNumber(phone)}
         />
       )}

@@ -1,18 +1,14 @@
 import type { Allergen } from "@/domain/allergens";
 import { describeAllergyWarning, describeLineAllergens } from "@/domain/board";
 import { formatPence } from "@/domain/money";
-import {
-  listKitchenOptionLabels,
-  type Order,
-  type OrderLine,
-  type PaymentStatus,
-} from "@/domain/orders";
+import type { Order, OrderLine, PaymentStatus } from "@/domain/orders";
 import { describePayment } from "@/domain/receipts";
 import { PriceAdjustmentRows } from "@/features/shop";
 import { AmountRow, Badge, Card, Divider, Text, type Tone } from "@/ui";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { LineInstructions } from "../LineInstructions";
 
 const PAYMENT_TONES: Partial<Record<PaymentStatus, Tone>> = {
   paid: "success",
@@ -21,7 +17,6 @@ const PAYMENT_TONES: Partial<Record<PaymentStatus, Tone>> = {
 };
 
 function KitchenLine({ line, allergies }: { line: OrderLine; allergies: Allergen[] }): ReactNode {
-  const options = listKitchenOptionLabels(line).join(line.isPlatter ? "\n" : " · ");
   const allergenList = describeLineAllergens(line);
   const allergyWarning = describeAllergyWarning(line, allergies);
   return (
@@ -31,12 +26,7 @@ function KitchenLine({ line, allergies }: { line: OrderLine; allergies: Allergen
         label={`${line.quantity} × ${line.nameSnapshot}`}
         amount={formatPence(line.unitPricePence * line.quantity)}
       />
-      {options !== "" && (
-        <Text variant="small" color="muted">
-          {options}
-        </Text>
-      )}
-      {line.note !== "" && <Text variant="smallStrong" color="warning">{`“${line.note}”`}</Text>}
+      <LineInstructions line={line} />
       {allergenList !== null && (
         <Text variant="caption" color="muted" className="mt-0.5">
           {allergenList}

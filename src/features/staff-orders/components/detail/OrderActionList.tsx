@@ -1,4 +1,5 @@
 import { CASH_PAYMENT_STEP, type NextStep } from "@/domain/board";
+import { formatPence } from "@/domain/money";
 import {
   canMarkCashPaid,
   canTransition,
@@ -51,6 +52,7 @@ export function OrderActionList({ order, onOpenSheet }: Props): ReactNode {
         <ListRow
           icon={ShoppingBag}
           title={UNPAID_COLLECTION_STEP.label}
+          subtitle="It stays on the board until paid"
           trailing={false}
           onPress={() => submitStep(UNPAID_COLLECTION_STEP)}
         />
@@ -59,6 +61,7 @@ export function OrderActionList({ order, onOpenSheet }: Props): ReactNode {
         <ListRow
           icon={Banknote}
           title={CASH_PAYMENT_STEP.label}
+          subtitle={`Tap once you have the ${formatPence(order.totalPence)}`}
           trailing={false}
           onPress={() => submitStep(CASH_PAYMENT_STEP)}
         />

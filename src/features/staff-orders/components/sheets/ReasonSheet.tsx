@@ -47,6 +47,9 @@ function ReasonForm({
         name="reason"
         label="Reason"
         hint="The customer will see this."
+        multiline
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
       />
       <ErrorNotice error={error} />
       <Button

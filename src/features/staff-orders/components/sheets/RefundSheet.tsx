@@ -10,20 +10,30 @@ import { submitRefund } from "../../submitRefund";
 
 const refundFormSchema = apiContract.refundOrder.input.pick({ amountPence: true });
 
+/** The total is unchanged when the server took the call as the retry of a refund already shown. */
+function describeRefundResult(order: Order, refundedOrder: Order): string {
+  const total = formatPence(refundedOrder.refundedPence);
+  return refundedOrder.refundedPence === order.refundedPence
+    ? `That refund had already gone through. The total refunded is still ${total}.`
+    : `Order ${order.number}: ${total} refunded in total`;
+}
+
 export function RefundSheet({ order, onClose }: { order: Order; onClose(): void }): ReactNode {
   const { control, handleSubmit, setError } = useForm({ resolver: zodResolver(refundFormSchema) });
   const enteredPence = useWatch({ control, name: "amountPence" });
-  const { applyChange, isPending, error } = useOrderMutation(order, {
-    onSuccess({ number, refundedPence }) {
-      showToast(`Order ${number}: ${formatPence(refundedPence)} refunded in total`);
-      onClose();
-    },
-  });
+  const { applyChange, isPending, error } = useOrderMutation(order, { onSuccess: onClose });
 
   const submitForm = handleSubmit(({ amountPence }) => {
     const refusal = findRefundRefusal(order, amountPence);
-    if (refusal) setError("amountPence", { message: refusal.message });
-    else applyChange((api) => submitRefund(api, order.id, amountPence));
+    if (refusal) {
+      setError("amountPence", { message: refusal.message });
+      return;
+    }
+    applyChange(async (api) => {
+      const refundedOrder = await submitRefund(api, order.id, amountPence);
+      showToast(describeRefundResult(order, refundedOrder));
+      return refundedOrder;
+    });
   });
 
   const earlierRefunds =
