@@ -12,8 +12,8 @@ import {
   type FunctionsErrorCode,
   type Request,
 } from "firebase-functions/https";
-import * as logger from "firebase-functions/logger";
 import type { Dependencies } from "../dependencies";
+import { logError } from "../logging";
 import { authoriseCaller, getCaller } from "./authorisation";
 import { handlers } from "./handlers";
 import type { PublicContext } from "./handlerTypes";
@@ -83,7 +83,7 @@ export async function handleApiRequest(
         errorCode,
       });
     }
-    logger.error(`Unhandled error: callName=${callName}`, error);
+    logError(`Unhandled error: callName=${callName}`, error);
     throw new HttpsError("internal", UNEXPECTED_ERROR_MESSAGE, { errorCode: "internal" });
   }
 }

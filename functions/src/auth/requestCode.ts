@@ -1,10 +1,9 @@
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from "@/domain/accounts";
 import { ApiError, throwIfRefused, type CallOutput, type ParsedCallInput } from "@/domain/api";
 import { addMinutes } from "@/domain/schedule";
-import * as logger from "firebase-functions/logger";
 import type { PublicContext } from "../api/handlerTypes";
 import type { Dependencies } from "../dependencies";
-import { redactPersonalData } from "../error-reports/redactPersonalData";
+import { logError } from "../logging";
 import { findLockoutRefusal } from "./codeAttempts";
 import { createCodeMail } from "./codeMail";
 import { RESEND_INTERVAL_SECONDS } from "./codeRateLimits";
@@ -46,7 +45,7 @@ export async function requestCode(
   try {
     await context.mailer.sendMail(createCodeMail(email, code));
   } catch (error) {
-    logger.error(`Sign-in mail failed: error=${redactPersonalData(String(error))}`);
+    logError("Sign-in mail failed", error);
     await refundRateLimit(context, emailKey, now);
     throw new ApiError(
       "mail_unavailable",

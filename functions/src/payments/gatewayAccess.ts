@@ -1,7 +1,7 @@
 import { ApiError } from "@/domain/api";
-import * as logger from "firebase-functions/logger";
 import pTimeout from "p-timeout";
 import type { Dependencies } from "../dependencies";
+import { logWarning } from "../logging";
 import { PaymentRefusedError, type PaymentGateway } from "./paymentGateway";
 
 /** Three consecutive gateway calls fit within the app's 15 s request timeout. */
@@ -14,7 +14,7 @@ async function awaitGatewayResponse<Result>(
   try {
     return await pTimeout(response, { milliseconds: GATEWAY_TIMEOUT_MS });
   } catch (error) {
-    logger.warn(`Payment gateway call failed: methodName=${methodName}`, error);
+    logWarning(`Payment gateway call failed: methodName=${methodName}`, error);
     if (error instanceof PaymentRefusedError) throw error;
     throw new ApiError(
       "payment_gateway_unavailable",

@@ -1,6 +1,6 @@
 import type { PushDevice, PushTarget } from "@/domain/push";
 import type { Firestore } from "firebase-admin/firestore";
-import * as logger from "firebase-functions/logger";
+import { logError } from "../logging";
 import { deletePushToken, listPushDevices, savePushToken } from "./pushTokenStore";
 
 export type PushMessage = { title: string; body: string; target: PushTarget };
@@ -30,7 +30,7 @@ export function createPushSender(
       const outcome = await transports[platform].deliverMessage(token, message);
       if (outcome === "unregistered") await deletePushToken(firestore, token);
     } catch (error) {
-      logger.error(`Push failed: platform=${platform}, orderId=${message.target.orderId}`, error);
+      logError(`Push failed: platform=${platform}, orderId=${message.target.orderId}`, error);
     }
   }
 
