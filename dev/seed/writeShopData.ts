@@ -3,7 +3,7 @@ import type { Category } from "@/domain/menu";
 import type { ShopSettings } from "@/domain/settings";
 import type { Firestore } from "firebase-admin/firestore";
 import { getDealCollection } from "../../functions/src/deals/dealStore";
-import { readManifest, writeMenuChange } from "../../functions/src/menu/menuStore";
+import { readManifest, writeCategories } from "../../functions/src/menu/menuStore";
 import { getSettingsReference } from "../../functions/src/settings/settingsStore";
 
 export type ShopData = { settings?: ShopSettings; categories?: Category[]; deals?: Deal[] };
@@ -16,7 +16,7 @@ export async function writeShopData(
   await firestore.runTransaction(async (transaction) => {
     if (categories) {
       const manifest = await readManifest(firestore, transaction);
-      writeMenuChange(firestore, transaction, manifest, { savedCategories: categories });
+      writeCategories(firestore, transaction, manifest, { savedCategories: categories });
     }
     if (settings) transaction.set(getSettingsReference(firestore), settings);
     for (const deal of deals) transaction.set(getDealCollection(firestore).doc(deal.id), deal);

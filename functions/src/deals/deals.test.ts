@@ -42,6 +42,10 @@ describe("saveDeal", () => {
     );
   });
 
+  test("refuses a code that exceeds the length limit once it is in upper case", async () => {
+    await expect(saveDeal({ code: "straße".repeat(5) })).rejects.toThrow("at most 30 characters");
+  });
+
   test("gives a code to only one of two concurrent saves", async () => {
     await Promise.allSettled([saveDeal(), saveDeal({ id: randomUUID() })]);
 

@@ -1,7 +1,7 @@
 import type { Category } from "@/domain/menu";
 import type { Firestore } from "firebase-admin/firestore";
 import pLimit from "p-limit";
-import { readCategories, readManifest, writeMenuChange, type ManifestEntry } from "./menuStore";
+import { readCategories, readManifest, writeCategories, type ManifestEntry } from "./menuStore";
 
 // Every edit writes the manifest, so concurrent transactions would only abort each other and retry.
 const enqueueEdit = pLimit(1);
@@ -27,7 +27,7 @@ export function editMenu(
         .map(({ id }) => id)
         .filter((categoryId) => !categories.some(({ id }) => id === categoryId));
       if (savedCategories.length === 0 && deletedCategoryIds.length === 0) return;
-      writeMenuChange(firestore, transaction, manifest, { savedCategories, deletedCategoryIds });
+      writeCategories(firestore, transaction, manifest, { savedCategories, deletedCategoryIds });
     }),
   );
 }

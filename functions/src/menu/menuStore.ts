@@ -70,7 +70,7 @@ function generateVersion(): number {
 export type CategoryWrites = { savedCategories: Category[]; deletedCategoryIds?: string[] };
 
 /** Writes categories with new versions, and the manifest, so that the two always agree. */
-export function writeMenuChange(
+export function writeCategories(
   firestore: Firestore,
   transaction: Transaction,
   manifest: ManifestEntry[],

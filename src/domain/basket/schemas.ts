@@ -18,9 +18,13 @@ export const basketLineSchema = z.object({
 });
 export type BasketLine = z.infer<typeof basketLineSchema>;
 
-export const dealCodeSchema = createTextSchema(LIMITS.dealCodeLength)
+/** Converts the case before it checks the length, because "ß" becomes "SS". */
+export const optionalDealCodeSchema = z
+  .string()
   .toUpperCase()
-  .min(1, "Enter a code.");
+  .pipe(createTextSchema(LIMITS.dealCodeLength));
+
+export const dealCodeSchema = optionalDealCodeSchema.refine((code) => code !== "", "Enter a code.");
 
 export const basketSchema = z.object({
   lines: z.array(basketLineSchema).max(LIMITS.basketLineCount, BASKET_FULL_MESSAGE),

@@ -1,7 +1,7 @@
 import { z } from "zod";
+import { optionalDealCodeSchema } from "../basket";
 import { dealSchema, type Deal } from "../deals";
-import { calendarDateSchema, createTextSchema, pricePenceSchema } from "../fields";
-import { LIMITS } from "../limits";
+import { calendarDateSchema, pricePenceSchema } from "../fields";
 import { addDays, addMinutes, getShopDate, resolveWallTime } from "../schedule";
 
 const PERCENT_MESSAGE = "Enter a whole number from 1 to 100.";
@@ -12,7 +12,7 @@ const commonFieldsSchema = dealSchema
   .pick({ id: true, title: true, minSubtotalPence: true, fulfilment: true, onePerCustomer: true })
   .extend({
     /** Empty for a deal that applies automatically. */
-    code: createTextSchema(LIMITS.dealCodeLength).toUpperCase(),
+    code: optionalDealCodeSchema,
     /** Both dates are inclusive, and in the shop's time zone. */
     firstDate: dealDateSchema,
     lastDate: dealDateSchema,
