@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { setUpTestBackend } from "../../../dev/testing/setUpTestBackend";
 import { getProfileReference } from "../accounts/profileStore";
 import { createPushSender } from "./pushSender";
-import { listPushDevices } from "./pushTokenStore";
+import { listPushDevices, MAX_DEVICES_PER_ACCOUNT } from "./pushTokenStore";
 
 jest.mock("firebase-functions/logger");
 
@@ -37,6 +37,17 @@ describe("registration", () => {
 
     expect(await listDevices(customer)).toEqual([]);
     expect(await listDevices(otherCustomer)).toEqual([iosDevice]);
+  });
+
+  test("replaces the least recently registered device at the limit", async () => {
+    const newerDevices = Array.from({ length: MAX_DEVICES_PER_ACCOUNT }, (_, index) => ({
+      platform: "ios",
+      token: `token-${index}`,
+    }));
+
+    for (const device of newerDevices) await customer.api.call("registerPushToken", device);
+
+    expect(new Set(await listDevices(customer))).toEqual(new Set(newerDevices));
   });
 
   test("lets a signed-out device unregister its token", async () => {

@@ -1,8 +1,16 @@
 import { pushDeviceSchema, type PushDevice } from "@/domain/push";
-import type { CollectionReference, DocumentReference, Firestore } from "firebase-admin/firestore";
+import {
+  FieldValue,
+  type CollectionReference,
+  type DocumentReference,
+  type Firestore,
+  type Query,
+} from "firebase-admin/firestore";
 import { createHash } from "node:crypto";
 import { requireActiveProfile } from "../accounts/profileStore";
 import { readDocuments } from "../documents";
+
+export const MAX_DEVICES_PER_ACCOUNT = 10;
 
 /** A token can be longer than a document id may be. */
 export function hashPushToken(token: string): string {
@@ -17,16 +25,31 @@ function getTokenReference(firestore: Firestore, token: string): DocumentReferen
   return getTokenCollection(firestore).doc(hashPushToken(token));
 }
 
+function queryUserTokens(firestore: Firestore, userId: string): Query {
+  return getTokenCollection(firestore).where("userId", "==", userId);
+}
+
+/** The app registers at every start, so the oldest registrations are of devices no longer in use. */
+async function deleteExcessTokens(firestore: Firestore, userId: string): Promise<void> {
+  const { docs } = await queryUserTokens(firestore, userId)
+    .orderBy("registeredAt", "desc")
+    .offset(MAX_DEVICES_PER_ACCOUNT)
+    .get();
+  await Promise.all(docs.map(({ ref }) => ref.delete()));
+}
+
 /** The document id derives from the token, so saving it takes it from any previous account. */
-export function savePushToken(
+export async function savePushToken(
   firestore: Firestore,
   userId: string,
   device: PushDevice,
 ): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
+  const registration = { ...device, userId, registeredAt: FieldValue.serverTimestamp() };
+  await firestore.runTransaction(async (transaction) => {
     await requireActiveProfile(firestore, userId, transaction);
-    transaction.set(getTokenReference(firestore, device.token), { ...device, userId });
+    transaction.set(getTokenReference(firestore, device.token), registration);
   });
+  await deleteExcessTokens(firestore, userId);
 }
 
 export async function deletePushToken(firestore: Firestore, token: string): Promise<void> {
@@ -34,8 +57,5 @@ export async function deletePushToken(firestore: Firestore, token: string): Prom
 }
 
 export function listPushDevices(firestore: Firestore, userId: string): Promise<PushDevice[]> {
-  return readDocuments(
-    getTokenCollection(firestore).where("userId", "==", userId),
-    pushDeviceSchema,
-  );
+  return readDocuments(queryUserTokens(firestore, userId), pushDeviceSchema);
 }
