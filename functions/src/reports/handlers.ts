@@ -16,14 +16,12 @@ export async function getSalesReport(
   const settings = await readSettings(firestore);
   const now = clock.getNow();
   const currentDate = getTradingDate(settings, now);
+  const firstDate = getFirstReportDate(currentDate, dayCount);
   // Includes a refund or payment made since the last scheduled run.
-  await syncSummariesBefore(firestore, currentDate);
+  await syncSummariesBefore(firestore, currentDate, firstDate);
 
   const [pastSummaries, currentOrders] = await Promise.all([
-    readSummaries(firestore, {
-      firstDate: getFirstReportDate(currentDate, dayCount),
-      lastDate: addDays(currentDate, -1),
-    }),
+    readSummaries(firestore, { firstDate, lastDate: addDays(currentDate, -1) }),
     readPlacedOrders(firestore, { firstDate: currentDate, lastDate: currentDate }),
   ]);
   const { timezone } = settings;

@@ -115,6 +115,12 @@ test("reads the settings and one summary for each past day", async () => {
   expect(await countDocumentReads(backend, () => fetchTotals(30))).toBe(1 + dates.length);
 });
 
+test("reads no changed order from before the period", async () => {
+  await writeOrders(backend.firestore, [buildPaidOrder("2026-06-01")]);
+
+  expect(await countDocumentReads(backend, () => fetchTotals(30))).toBe(1);
+});
+
 test("the export's columns add up to the report's totals", async () => {
   await seedPastOrders(backend.firestore, {
     settings: buildSettings(),

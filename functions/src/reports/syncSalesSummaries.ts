@@ -2,6 +2,7 @@ import { orderSchema } from "@/domain/orders";
 import { summariseSales } from "@/domain/reports";
 import { getTradingDate } from "@/domain/schedule";
 import type { Firestore } from "firebase-admin/firestore";
+import pLimit from "p-limit";
 import pRetry from "p-retry";
 import type { Dependencies } from "../dependencies";
 import { readDocuments } from "../documents";
@@ -10,6 +11,8 @@ import { readSettings } from "../settings/settingsStore";
 import { rebuildPopularItems } from "./popularItems";
 import { getSummaryCollection, parsePlacedOrders } from "./salesStore";
 
+/** Bounds memory: deleting a regular customer's account flags orders on hundreds of dates. */
+const REBUILD_CONCURRENCY = 5;
 const RETRY_OPTIONS = { retries: 8, minTimeout: 50, maxTimeout: 400, randomize: true };
 
 /**
@@ -31,23 +34,25 @@ async function rebuildSummary(firestore: Firestore, tradingDate: string): Promis
   await batch.commit();
 }
 
-/** Rebuilds the summary of each date before `currentDate` that has a changed order. */
+/** Rebuilds the summary of each changed date before `currentDate`, from `firstDate` when given. */
 export async function syncSummariesBefore(
   firestore: Firestore,
   currentDate: string,
+  firstDate = "0000-01-01",
 ): Promise<void> {
   const flaggedOrders = await readDocuments(
     getOrderCollection(firestore)
       .where("needsSalesSync", "==", true)
+      .where("tradingDate", ">=", firstDate)
       .where("tradingDate", "<", currentDate)
       .select("tradingDate"),
     orderSchema.pick({ tradingDate: true }),
   );
   if (flaggedOrders.length === 0) return;
 
-  const staleDates = [...new Set(flaggedOrders.map(({ tradingDate }) => tradingDate))];
-  await Promise.all(
-    staleDates.map((date) => pRetry(() => rebuildSummary(firestore, date), RETRY_OPTIONS)),
+  const staleDates = new Set(flaggedOrders.map(({ tradingDate }) => tradingDate));
+  await pLimit(REBUILD_CONCURRENCY).map(staleDates, (date) =>
+    pRetry(() => rebuildSummary(firestore, date), RETRY_OPTIONS),
   );
   await rebuildPopularItems(firestore, currentDate);
 }
