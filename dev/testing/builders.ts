@@ -210,6 +210,7 @@ export function buildOrder(overrides: Partial<Order> = {}): Order {
     prepMinutes: 20,
     deliveryMinutes: 15,
     readyAt: null,
+    originalReadyAt: null,
     createdAt: placedAt,
     placedAt,
     tradingDate: "2027-01-15",

@@ -9,6 +9,9 @@ import { runScheduledTasks } from "./runScheduledTasks";
 /** Bounds the cost of a traffic spike. Each instance serves 80 concurrent requests. */
 const MAX_INSTANCE_COUNT = 5;
 
+/** During a gateway outage, reconciliation waits for a timeout on every unsettled order. */
+const SCHEDULED_TIMEOUT_SECONDS = 180;
+
 export type CloudFunctions = {
   api: HttpsFunction;
   photos: HttpsFunction;
@@ -31,8 +34,14 @@ export function createFunctions(
     photos: onRequest(options, (request, response) =>
       servePhoto(getDependencies(), request, response),
     ),
-    reconcileOrders: onSchedule({ ...options, maxInstances: 1, schedule: "every 1 minutes" }, () =>
-      runScheduledTasks(getDependencies()),
+    reconcileOrders: onSchedule(
+      {
+        ...options,
+        maxInstances: 1,
+        timeoutSeconds: SCHEDULED_TIMEOUT_SECONDS,
+        schedule: "every 1 minutes",
+      },
+      () => runScheduledTasks(getDependencies()),
     ),
   };
 }

@@ -5,6 +5,8 @@ export const LIMITS = {
   lineNoteLength: 140,
   lineOptionCount: 100,
   placedOrdersPerCustomer: 5,
+  /** The JSON size of an order's lines. A Firestore document holds 1 MiB. */
+  orderBytes: 500_000,
   savedAddressCount: 20,
   categoryCount: 100,
   menuItemCount: 2000,

@@ -11,7 +11,7 @@ import {
   readOrderPage,
 } from "./orderStore";
 import { omitServerFields, type StoredOrder } from "./storedOrder";
-import { transitionOrder, commitOrderUpdate } from "./orderUpdates";
+import { commitOrderUpdate, transitionOrder } from "./orderUpdates";
 
 async function requireOwnOrder(
   { firestore, caller }: SignedInContext,

@@ -29,6 +29,12 @@ describe("hasOrderInProgress", () => {
 });
 
 describe("anonymiseOrders", () => {
+  const WITH_DEAL = { lines: [buildDemoLine("Har Gau", 5)], dealCode: "WELCOME5" };
+
+  async function listRedeemedDealIds() {
+    return (await customer.api.call("getDeals", { dealCode: null })).redeemedDealIds;
+  }
+
   test("removes every personal field", async () => {
     const order = await scenario.placeOrder({
       contactName: "Samira",
@@ -53,16 +59,27 @@ describe("anonymiseOrders", () => {
     expect(await scenario.readLedgerEntry(order)).toMatchObject({ state: "released" });
   });
 
-  test("keeps the redemption of a one-per-customer deal", async () => {
-    const { dealId } = await scenario.createOrderInStatus("completed", {
-      lines: [buildDemoLine("Har Gau", 5)],
-      dealCode: "WELCOME5",
-    });
+  test("restores the deal of an order that was paid after the deletion started", async () => {
+    await scenario.placeOrder({ ...WITH_DEAL, paymentMethod: "card" });
 
     await anonymiseOrders(backend, customer.userId);
 
-    expect((await customer.api.call("getDeals", { dealCode: null })).redeemedDealIds).toEqual([
-      dealId,
-    ]);
+    expect(await listRedeemedDealIds()).toEqual([]);
+  });
+
+  test("refuses an order that was accepted after the deletion started", async () => {
+    await scenario.createOrderInStatus("accepted", { paymentMethod: "card" });
+
+    await expect(anonymiseOrders(backend, customer.userId)).rejects.toMatchObject({
+      errorCode: "order_in_progress",
+    });
+  });
+
+  test("keeps the redemption of a one-per-customer deal", async () => {
+    const { dealId } = await scenario.createOrderInStatus("completed", WITH_DEAL);
+
+    await anonymiseOrders(backend, customer.userId);
+
+    expect(await listRedeemedDealIds()).toEqual([dealId]);
   });
 });

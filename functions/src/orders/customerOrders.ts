@@ -1,4 +1,5 @@
-import { canTransition } from "@/domain/orders";
+import { ApiError } from "@/domain/api";
+import { canTransition, isOrderInProgress } from "@/domain/orders";
 import type { Firestore, Query, Transaction } from "firebase-admin/firestore";
 import pLimit from "p-limit";
 import type { Dependencies } from "../dependencies";
@@ -6,7 +7,7 @@ import { attemptPaymentSync } from "../payments/syncPayment";
 import { getOrderCollection, queryOrdersInPhase } from "./orderStore";
 import type { StoredOrder } from "./storedOrder";
 import { getUnansweredOrderIndexReference } from "./unansweredOrderIndex";
-import { transitionOrder, commitOrderUpdate } from "./orderUpdates";
+import { commitOrderUpdate, transitionOrder } from "./orderUpdates";
 
 const ANONYMISATION_CONCURRENCY = 20;
 
@@ -21,6 +22,13 @@ export async function hasOrderInProgress(
 ): Promise<boolean> {
   const snapshot = await transaction.get(queryOrdersInProgress(firestore, userId).limit(1));
   return !snapshot.empty;
+}
+
+export function createOrderInProgressError(): ApiError {
+  return new ApiError(
+    "order_in_progress",
+    "You have an order in progress. You can delete your account once it's finished.",
+  );
 }
 
 function removePersonalData(order: StoredOrder): StoredOrder {
@@ -39,13 +47,16 @@ function removePersonalData(order: StoredOrder): StoredOrder {
   };
 }
 
-/** An unpaid order is cancelled too, or a late payment would send staff an order with no customer. */
+/**
+ * An order that was unpaid when the deletion started can be paid at any moment. It is cancelled
+ * unless staff have already accepted it, so that they never hold an order with no customer.
+ */
 function anonymiseOrder(order: StoredOrder, now: Date): StoredOrder {
-  return removePersonalData(
-    canTransition(order, "customer_cancellation")
-      ? transitionOrder(order, "customer_cancellation", now)
-      : order,
-  );
+  if (canTransition(order, "customer_cancellation")) {
+    return removePersonalData(transitionOrder(order, "customer_cancellation", now));
+  }
+  if (isOrderInProgress(order)) throw createOrderInProgressError();
+  return removePersonalData(order);
 }
 
 /** Removes the customer's personal data from all their orders. Safe to repeat after a failure. */

@@ -5,7 +5,13 @@ import {
   listLinesNeedingConfirmation,
 } from "@/domain/checkout";
 import type { AddressSnapshot } from "@/domain/delivery";
-import { getTransitionChanges, usesPaymentGateway, type Order } from "@/domain/orders";
+import { LIMITS } from "@/domain/limits";
+import {
+  getTransitionChanges,
+  usesPaymentGateway,
+  type Order,
+  type OrderLine,
+} from "@/domain/orders";
 import { listOrderLines, listQuoteChanges, type BasketQuote } from "@/domain/pricing";
 import { getTradingDate } from "@/domain/schedule";
 import type { ShopSettings } from "@/domain/settings";
@@ -40,6 +46,14 @@ function findReviewRefusal(request: OrderRequest, quote: BasketQuote): Refusal |
   return null;
 }
 
+function findSizeRefusal(lines: OrderLine[]): Refusal | null {
+  if (Buffer.byteLength(JSON.stringify(lines)) <= LIMITS.orderBytes) return null;
+  return {
+    errorCode: "limit_exceeded",
+    message: `An order holds at most ${LIMITS.orderBytes / 1000} kB of dishes and choices. Please split it into smaller orders.`,
+  };
+}
+
 function resolveAddress(
   context: SignedInContext,
   { basket, address }: OrderRequest,
@@ -58,7 +72,9 @@ export async function draftOrder(
 ): Promise<Order> {
   const { scheduledFor, paymentMethod } = request;
   const { fulfilment } = request.basket;
+  const lines = listOrderLines(quote.lines);
   throwIfRefused(findBasketRefusal(quote, settings));
+  throwIfRefused(findSizeRefusal(lines));
   throwIfRefused(findTimeRefusal(settings, { fulfilment, scheduledFor }, now));
   const addressSnapshot = resolveAddress(context, request, settings);
   throwIfRefused(findReviewRefusal(request, quote));
@@ -75,7 +91,7 @@ export async function draftOrder(
     fulfilment,
     addressSnapshot,
     scheduledFor,
-    lines: listOrderLines(quote.lines),
+    lines,
     dealId: quote.deal?.id ?? null,
     dealTitle: quote.deal?.title ?? null,
     subtotalPence: quote.subtotalPence,
@@ -93,6 +109,7 @@ export async function draftOrder(
     prepMinutes: settings.prepMinutes,
     deliveryMinutes: settings.deliveryMinutes,
     readyAt: null,
+    originalReadyAt: null,
     createdAt: now.toISOString(),
     placedAt: null,
     tradingDate: getTradingDate(settings, new Date(scheduledFor ?? now)),

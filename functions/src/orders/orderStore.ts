@@ -92,9 +92,11 @@ export function writeOrderChange(
   { previousOrder, order }: OrderChange,
 ): void {
   transaction.set(getOrderCollection(firestore).doc(order.id), createOrderDocument(order));
-  if (!order.redemptionPath || holdsRedemption(previousOrder) === holdsRedemption(order)) return;
+  // Anonymisation clears `redemptionPath` in the same change that can cancel the order.
+  const { redemptionPath } = previousOrder ?? order;
+  if (!redemptionPath || holdsRedemption(previousOrder) === holdsRedemption(order)) return;
 
-  const redemptionReference = firestore.doc(order.redemptionPath);
+  const redemptionReference = firestore.doc(redemptionPath);
   if (holdsRedemption(order)) transaction.set(redemptionReference, { dealId: order.dealId });
   else transaction.delete(redemptionReference);
 }

@@ -28,6 +28,16 @@ describe("an order that awaits payment", () => {
     ]);
   });
 
+  test("reaches staff when its deadline passes between the payment and the next run", async () => {
+    const order = await scenario.placeUnpaidOrder();
+    backend.clock.advanceMinutes(29.5);
+    await scenario.submitPayment(order);
+
+    await reconcileAfterMinutes(1);
+
+    expect(await staff.api.call("listLiveOrders", {})).toMatchObject([{ id: order.id }]);
+  });
+
   test("is unchanged after 29 minutes", async () => {
     const order = await scenario.placeUnpaidOrder();
 
@@ -62,9 +72,9 @@ describe("an order that awaits payment", () => {
     expect(await scenario.readLedgerEntry(order)).toMatchObject({ state: "released" });
   });
 
-  test("is released when it is paid between its deadline and the next reconciliation", async () => {
+  test("is released when its payment is found 5 minutes after the deadline", async () => {
     const order = await scenario.placeUnpaidOrder();
-    backend.clock.advanceMinutes(30);
+    backend.clock.advanceMinutes(35);
     await scenario.submitPayment(order);
 
     expect(await customer.api.call("confirmPayment", { orderId: order.id })).toMatchObject({

@@ -6,14 +6,14 @@ import {
 } from "@/domain/orders";
 import type { ShopSettings } from "@/domain/settings";
 import type { Firestore } from "firebase-admin/firestore";
-import * as logger from "firebase-functions/logger";
 import pLimit from "p-limit";
 import type { Dependencies } from "../dependencies";
-import { syncPayment } from "../payments/syncPayment";
+import { logError } from "../logging";
+import { attemptPaymentSync, syncPayment } from "../payments/syncPayment";
 import { readSettings } from "../settings/settingsStore";
-import { getOrderCollection, queryOrdersInPhase } from "./orderStore";
+import { getOrderCollection, queryOrdersInPhase, readOrder } from "./orderStore";
 import type { StoredOrder } from "./storedOrder";
-import { transitionOrder, commitOrderUpdate } from "./orderUpdates";
+import { commitOrderUpdate, transitionOrder } from "./orderUpdates";
 
 const RECONCILIATION_CONCURRENCY = 20;
 
@@ -37,11 +37,15 @@ async function reconcileOrder(
   orderId: string,
 ): Promise<void> {
   const { firestore, clock } = dependencies;
-  // Timeouts commit before any gateway call, so they take effect during a gateway outage too.
+  const storedOrder = await readOrder(firestore, orderId);
+  if (!storedOrder) return;
+
+  // A payment made since the previous run must place the order before its deadline is applied.
+  if (isAwaitingPayment(storedOrder)) await attemptPaymentSync(dependencies, storedOrder);
   const order = await commitOrderUpdate(dependencies, orderId, (currentOrder, now) =>
     applyTimeouts(currentOrder, settings, now),
   );
-  if (order.needsPaymentSync) await syncPayment(dependencies, order);
+  if (order.needsPaymentSync && !isAwaitingPayment(order)) await syncPayment(dependencies, order);
 
   // `syncPayment` throws unless the release succeeded, so no deleted order leaves an authorisation.
   const isAbandoned = order.placedAt === null && isOrderTerminated(order);
@@ -69,7 +73,7 @@ export async function reconcileOrders(dependencies: Dependencies): Promise<void>
   ]);
   await pLimit(RECONCILIATION_CONCURRENCY).map(orderIds, (orderId) =>
     reconcileOrder(dependencies, settings, orderId).catch((error: unknown) =>
-      logger.error(`Order reconciliation failed: orderId=${orderId}`, error),
+      logError(`Order reconciliation failed: orderId=${orderId}`, error),
     ),
   );
 }

@@ -127,3 +127,19 @@ describe("placeOrder with a peanut allergy", () => {
     expect(order.lines).toMatchObject([{ allergens: { contains: ["peanuts"], isComplete: true } }]);
   });
 });
+
+test("placeOrder refuses an order that would exceed one Firestore document", async () => {
+  const optionGroups = Array.from({ length: 2 }, () =>
+    buildOptionGroup({
+      maxSelect: 50,
+      options: Array.from({ length: 50 }, () => buildOption({ name: "x".repeat(80) })),
+    }),
+  );
+  await saveMenuItems({ ...menuItem, optionGroups });
+  const optionIds = optionGroups.flatMap(({ options }) => options.map(({ id }) => id));
+  const lines = Array.from({ length: 100 }, () => buildBasketLine(menuItem, { optionIds }));
+
+  await expect(scenario.placeOrder({ lines })).rejects.toMatchObject({
+    errorCode: "limit_exceeded",
+  });
+});

@@ -1,4 +1,5 @@
 import { orderSchema, STATUS_SEQUENCES } from "@/domain/orders";
+import { addMinutes } from "@/domain/schedule";
 import { randomUUID } from "node:crypto";
 import { setUpOrderScenario } from "../../../dev/testing/orderScenario";
 import { setUpTestBackend } from "../../../dev/testing/setUpTestBackend";
@@ -126,6 +127,17 @@ describe("updateReadyTime", () => {
       readyAt,
       originalReadyAt,
     });
+  });
+
+  test("accepts a past readyAt that gives a dispatched order a future ETA", async () => {
+    const order = await scenario.createOrderInStatus("out_for_delivery", {
+      fulfilment: "delivery",
+    });
+    backend.clock.setNow(addMinutes(readyAt, 10));
+
+    expect((await staff.api.call("updateReadyTime", { orderId: order.id, readyAt })).readyAt).toBe(
+      readyAt,
+    );
   });
 
   test("refuses an order that is not accepted", async () => {

@@ -5,6 +5,7 @@ import {
   createStatusRefusal,
   findReadyTimeRefusal,
   findRefundRefusal,
+  getEarliestReadyAt,
   getRefundChanges,
   usesPaymentGateway,
   type Order,
@@ -15,7 +16,7 @@ import { attemptPaymentSync } from "../payments/syncPayment";
 import { createOrderNotFoundError } from "./orderStore";
 import { isVisibleToStaff } from "./staffQueries";
 import { omitServerFields } from "./storedOrder";
-import { transitionOrder, commitOrderUpdate, type OrderUpdater } from "./orderUpdates";
+import { commitOrderUpdate, transitionOrder, type OrderUpdater } from "./orderUpdates";
 
 /**
  * Commits `applyAction` and syncs the payment. Each action returns the order unchanged when it
@@ -111,7 +112,7 @@ export function updateReadyTime(
     if (!canUpdateReadyTime(order)) throwIfRefused(createStatusRefusal(order));
     if (order.readyAt === readyAt) return order;
 
-    throwIfRefused(findReadyTimeRefusal(readyAt, now));
+    throwIfRefused(findReadyTimeRefusal(readyAt, getEarliestReadyAt(order, now)));
     return { ...order, readyAt, originalReadyAt: order.originalReadyAt ?? order.readyAt };
   });
 }

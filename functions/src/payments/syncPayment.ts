@@ -1,9 +1,9 @@
-import { getPaymentDeadline, isAwaitingPayment, isOrderTerminated } from "@/domain/orders";
-import * as logger from "firebase-functions/logger";
+import { getPlacementDeadline, isAwaitingPayment, isOrderTerminated } from "@/domain/orders";
 import type { Dependencies } from "../dependencies";
+import { logWarning } from "../logging";
 import { readOrder } from "../orders/orderStore";
 import type { StoredOrder } from "../orders/storedOrder";
-import { transitionOrder, commitOrderUpdate } from "../orders/orderUpdates";
+import { commitOrderUpdate, transitionOrder } from "../orders/orderUpdates";
 import { requirePaymentGateway } from "./gatewayAccess";
 import { getRequiredRefundPence, runGatewayActions, type PaymentOutcome } from "./gatewayActions";
 
@@ -14,7 +14,7 @@ function applyAuthorisationOutcome(
   outcome: PaymentOutcome,
   now: Date,
 ): StoredOrder {
-  if (outcome === "released" || now >= getPaymentDeadline(order)) {
+  if (outcome === "released" || now >= getPlacementDeadline(order)) {
     return transitionOrder(order, "payment_timeout", now);
   }
   // The flag stays set while the customer can still pay, so that `reconcileOrders` polls the gateway.
@@ -72,7 +72,7 @@ export async function attemptPaymentSync(
   try {
     return (await syncPayment(dependencies, order)).order;
   } catch (error) {
-    logger.warn(`Payment sync deferred to reconcileOrders: orderId=${order.id}`, error);
+    logWarning(`Payment sync deferred to reconcileOrders: orderId=${order.id}`, error);
     return (await readOrder(dependencies.firestore, order.id)) ?? order;
   }
 }

@@ -102,8 +102,8 @@ export const orderSchema = orderTotalsSchema.extend({
   prepMinutes: z.int(),
   deliveryMinutes: z.int(),
   readyAt: instantSchema.nullable(),
-  /** The `readyAt` given at acceptance. Set only once staff have moved it. */
-  originalReadyAt: instantSchema.nullish(),
+  /** The `readyAt` given at acceptance. Null until staff move it. */
+  originalReadyAt: instantSchema.nullable(),
   createdAt: instantSchema,
   /** When staff could first see the order. Null until a card payment is authorised. */
   placedAt: instantSchema.nullable(),
