@@ -1,27 +1,38 @@
 import { ApiError, type CallOutput, type ParsedCallInput } from "@/domain/api";
 import type { UserRecord } from "firebase-admin/auth";
-import * as logger from "firebase-functions/logger";
 import type { SignedInContext } from "../api/handlerTypes";
+import { findUser } from "../auth/authUsers";
 import { getSignInStateReference } from "../auth/signInStateStore";
-import { anonymiseOrders, hasOrderInProgress } from "../orders/customerOrders";
+import { logError } from "../logging";
+import {
+  anonymiseOrders,
+  createOrderInProgressError,
+  hasOrderInProgress,
+} from "../orders/customerOrders";
 import { deletePushToken, listPushDevices } from "../push/pushTokenStore";
-import { ensureProfile, getProfileReference, hasOtherManager } from "./profileStore";
+import { syncRoleClaims, writeRole } from "../team/roleClaims";
+import {
+  ensureProfile,
+  getProfileReference,
+  isLastManager,
+  readTeamProfiles,
+} from "./profileStore";
 
 /**
- * Sets `deletionRequestedAt`, or refuses the deletion and changes nothing. `placeOrder` reads the
- * profile in its own transaction, so no order can commit between these checks and the update.
+ * Sets `deletionRequestedAt` and removes any team role, or refuses and changes nothing. `placeOrder`
+ * reads the profile in its own transaction, so no order can commit between the checks and the update.
  */
 async function startDeletion(context: SignedInContext, isAppleCodeMissing: boolean): Promise<void> {
   const { firestore, clock, caller } = context;
   const { id: userId, role } = await ensureProfile(context, caller.userId);
   await firestore.runTransaction(async (transaction) => {
     if (await hasOrderInProgress(firestore, userId, transaction)) {
-      throw new ApiError(
-        "order_in_progress",
-        "You have an order in progress. You can delete your account once it's finished.",
-      );
+      throw createOrderInProgressError();
     }
-    if (role === "manager" && !(await hasOtherManager(firestore, userId, transaction))) {
+    if (
+      role === "manager" &&
+      isLastManager(await readTeamProfiles(firestore, transaction), userId)
+    ) {
       throw new ApiError(
         "last_manager",
         "You're the shop's only manager. Make someone else a manager first.",
@@ -33,7 +44,9 @@ async function startDeletion(context: SignedInContext, isAppleCodeMissing: boole
     transaction.update(getProfileReference(firestore, userId), {
       deletionRequestedAt: clock.getNow().toISOString(),
     });
+    if (role !== "customer") writeRole(firestore, transaction, userId, "customer");
   });
+  await syncRoleClaims(context);
 }
 
 /** Returns whether it succeeded. An outage at Apple must not stop a customer erasing their data. */
@@ -46,7 +59,7 @@ async function revokeAppleToken(
     await appleTokenRevoker.revokeToken({ authorisationCode, idToken: caller.idToken });
     return true;
   } catch (error) {
-    logger.error("Apple token revocation failed during account deletion", error);
+    logError("Apple token revocation failed during account deletion", error);
     return false;
   }
 }
@@ -66,7 +79,7 @@ export async function deleteAccount(
   { isAppleSignInAvailable, appleAuthorisationCode }: ParsedCallInput<"deleteAccount">,
 ): Promise<CallOutput<"deleteAccount">> {
   const { auth, firestore, caller } = context;
-  const [user] = (await auth.getUsers([{ uid: caller.userId }])).users;
+  const user = await findUser(auth, { uid: caller.userId });
   if (!user) return { needsManualAppleRevocation: false };
 
   const isLinkedToApple = user.providerData.some(({ providerId }) => providerId === "apple.com");

@@ -1,6 +1,8 @@
 import { getRoleFromClaims, profileSchema, type Profile } from "@/domain/accounts";
 import { ApiError } from "@/domain/api";
+import { TEAM_ROLES } from "@/domain/settings";
 import type { DocumentReference, Firestore, Transaction } from "firebase-admin/firestore";
+import { findUser } from "../auth/authUsers";
 import type { Dependencies } from "../dependencies";
 import { readDocument, readDocuments } from "../documents";
 
@@ -20,7 +22,7 @@ export async function ensureProfile(
   if (existingProfile) return existingProfile;
 
   // A deleted user's ID token stays valid for up to an hour and must not recreate the profile.
-  const [user] = (await auth.getUsers([{ uid: userId }])).users;
+  const user = await findUser(auth, { uid: userId });
   if (!user || user.disabled) throw new ApiError("account_deleted", ACCOUNT_DELETED_MESSAGE);
 
   const profile: Profile = {
@@ -62,16 +64,16 @@ export async function requireActiveProfile(
   return profile;
 }
 
-/** Reads within `transaction`, so that two managers cannot each leave while counting on the other. */
-export async function hasOtherManager(
+export function readTeamProfiles(
   firestore: Firestore,
-  userId: string,
-  transaction: Transaction,
-): Promise<boolean> {
-  const managers = await readDocuments(
-    firestore.collection("profiles").where("role", "==", "manager"),
-    profileSchema,
-    transaction,
-  );
-  return managers.some(({ id, deletionRequestedAt }) => id !== userId && !deletionRequestedAt);
+  transaction?: Transaction,
+): Promise<Profile[]> {
+  const query = firestore.collection("profiles").where("role", "in", TEAM_ROLES);
+  return readDocuments(query, profileSchema, transaction);
+}
+
+/** `team` must be read in the caller's transaction, or two managers could leave concurrently. */
+export function isLastManager(team: Profile[], userId: string): boolean {
+  const managerIds = team.filter(({ role }) => role === "manager").map(({ id }) => id);
+  return managerIds.length === 1 && managerIds.includes(userId);
 }

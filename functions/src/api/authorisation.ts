@@ -2,6 +2,7 @@ import { getRoleFromClaims, hasRole, type Role } from "@/domain/accounts";
 import { ApiError, type CallDefinition } from "@/domain/api";
 import type { Auth } from "firebase-admin/auth";
 import type { CallableRequest } from "firebase-functions/https";
+import { findUser } from "../auth/authUsers";
 import type { Caller } from "./handlerTypes";
 
 /** Excludes password and anonymous accounts, which anyone can create without proving an address. */
@@ -19,10 +20,9 @@ export function getCaller({ auth }: CallableRequest): Caller | null {
 
 /** An ID token keeps its claims for up to an hour after a demotion, so this reads the user record. */
 async function hasCurrentRole(auth: Auth, userId: string, requiredRole: Role): Promise<boolean> {
-  const { users } = await auth.getUsers([{ uid: userId }]);
-  return users.some(
-    (user) => !user.disabled && hasRole(getRoleFromClaims(user.customClaims), requiredRole),
-  );
+  const user = await findUser(auth, { uid: userId });
+  if (!user || user.disabled) return false;
+  return hasRole(getRoleFromClaims(user.customClaims), requiredRole);
 }
 
 export async function authoriseCaller(

@@ -1,7 +1,5 @@
-import { MINUTE_MS } from "@/domain/schedule";
+import { HOUR_MS } from "@/domain/schedule";
 import type { RateLimit } from "./rateLimit";
-
-const HOUR_MS = 60 * MINUTE_MS;
 
 export const RESEND_INTERVAL_SECONDS = 30;
 

@@ -8,8 +8,8 @@ import {
 import { ensureProfile } from "../accounts/profileStore";
 import type { PublicContext } from "../api/handlerTypes";
 import type { Dependencies } from "../dependencies";
+import { findOrCreateUser } from "./authUsers";
 import { evaluateAttempt } from "./codeAttempts";
-import { findOrCreateUser } from "./findOrCreateUser";
 import {
   getSignInStateReference,
   hashSignInCode,

@@ -1,3 +1,5 @@
+import * as logger from "firebase-functions/logger";
+import { format } from "node:util";
 import { DEMO_CATEGORIES } from "../../../dev/seed/demoShop";
 import { buildSettings } from "../../../dev/testing/builders";
 import { buildOrderRequest } from "../../../dev/testing/demoOrders";
@@ -155,6 +157,15 @@ describe("a failing service", () => {
     backend.overrideDependencies({ pushSender: { send } });
 
     expect(await placeAcceptedOrder()).toMatchObject({ status: "accepted" });
+  });
+
+  test("is logged without the recipient's address", async () => {
+    const sendMail = ({ to }) => Promise.reject(new Error(`550 <${to}>: Mailbox not found`));
+    backend.overrideDependencies({ mailer: { sendMail } });
+
+    await placeAcceptedOrder();
+
+    expect(format(...logger.error.mock.lastCall)).toContain("550 <[email]>");
   });
 
   test("does not block the push message when the mail server fails", async () => {

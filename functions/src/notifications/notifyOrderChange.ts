@@ -1,18 +1,17 @@
 import { profileSchema, type Profile } from "@/domain/accounts";
 import type { Order } from "@/domain/orders";
-import { TEAM_ROLES } from "@/domain/settings";
-import * as logger from "firebase-functions/logger";
 import pTimeout from "p-timeout";
-import { getProfileReference } from "../accounts/profileStore";
+import { getProfileReference, readTeamProfiles } from "../accounts/profileStore";
 import type { Dependencies } from "../dependencies";
-import { readDocument, readDocuments } from "../documents";
+import { readDocument } from "../documents";
+import { logError } from "../logging";
 import type { PushMessage } from "../push/pushSender";
 import { readSettings } from "../settings/settingsStore";
 import {
   createCustomerText,
   createStaffText,
   isAcceptance,
-  type OrderChange,
+  type ChangeContext,
 } from "./orderMessages";
 import { createReceiptMail } from "./receiptMail";
 
@@ -35,7 +34,7 @@ async function pushIfEnabled(
   if (profile?.notificationsEnabled) await pushSender.send(profile.id, message);
 }
 
-async function pushToCustomer(dependencies: Dependencies, change: OrderChange): Promise<void> {
+async function pushToCustomer(dependencies: Dependencies, change: ChangeContext): Promise<void> {
   const text = createCustomerText(change);
   if (!text) return;
   const message: PushMessage = {
@@ -46,18 +45,15 @@ async function pushToCustomer(dependencies: Dependencies, change: OrderChange): 
 }
 
 /** Reads the roles for each message, so that a removed staff member gets no more. */
-async function pushToStaff(dependencies: Dependencies, change: OrderChange): Promise<void> {
+async function pushToStaff(dependencies: Dependencies, change: ChangeContext): Promise<void> {
   const text = createStaffText(change);
   if (!text) return;
   const message: PushMessage = { ...text, target: { audience: "staff", orderId: change.order.id } };
-  const profiles = await readDocuments(
-    dependencies.firestore.collection("profiles").where("role", "in", TEAM_ROLES),
-    profileSchema,
-  );
+  const profiles = await readTeamProfiles(dependencies.firestore);
   await Promise.all(profiles.map((profile) => pushIfEnabled(dependencies, profile, message)));
 }
 
-async function mailReceipt(dependencies: Dependencies, change: OrderChange): Promise<void> {
+async function mailReceipt(dependencies: Dependencies, change: ChangeContext): Promise<void> {
   if (!isAcceptance(change)) return;
   const profile = await readCustomerProfile(dependencies, change.order);
   if (!profile?.email) return;
@@ -76,7 +72,7 @@ export async function notifyOrderChange(
   if (order.placedAt === null) return;
 
   function logFailure(error: unknown): void {
-    logger.error(`Notification failed: orderId=${order.id}, status=${order.status}`, error);
+    logError(`Notification failed: orderId=${order.id}, status=${order.status}`, error);
   }
 
   async function sendNotifications(): Promise<void> {

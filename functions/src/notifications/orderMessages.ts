@@ -13,7 +13,7 @@ import type { ShopSettings } from "@/domain/settings";
 import { capitaliseFirstLetter } from "@/domain/text";
 import type { PushMessage } from "../push/pushSender";
 
-export type OrderChange = {
+export type ChangeContext = {
   /** Null when the change created the order. */
   previousOrder: Order | null;
   order: Order;
@@ -27,7 +27,7 @@ export type PushText = Pick<PushMessage, "title" | "body">;
 /** Names the date instead of "tomorrow", because a message can be read on a later day. */
 function formatMessageTime(
   instant: Date | string,
-  { settings: { timezone }, now }: OrderChange,
+  { settings: { timezone }, now }: ChangeContext,
 ): string {
   const time = formatShopTime(instant, timezone);
   const date = getShopDate(instant, timezone);
@@ -35,20 +35,20 @@ function formatMessageTime(
 }
 
 /** Returns "Arriving around 19:37.", or null before acceptance. */
-export function describeEta(change: OrderChange): string | null {
+export function describeEta(change: ChangeContext): string | null {
   const eta = getEta(change.order);
   return eta && `${ETA_LABELS[change.order.fulfilment]} ${formatMessageTime(eta, change)}.`;
 }
 
-function hasCustomerStatusChanged({ previousOrder, order }: OrderChange): boolean {
+function hasCustomerStatusChanged({ previousOrder, order }: ChangeContext): boolean {
   return previousOrder !== null && getCustomerStatus(previousOrder) !== getCustomerStatus(order);
 }
 
-export function isAcceptance(change: OrderChange): boolean {
+export function isAcceptance(change: ChangeContext): boolean {
   return hasCustomerStatusChanged(change) && getCustomerStatus(change.order) === "accepted";
 }
 
-function createStatusText(change: OrderChange): PushText {
+function createStatusText(change: ChangeContext): PushText {
   const { order } = change;
   const sentences = [
     `${describeProgress(order)}.`,
@@ -62,7 +62,7 @@ function createStatusText(change: OrderChange): PushText {
 }
 
 /** Returns null when the change is no news to the customer. */
-export function createCustomerText(change: OrderChange): PushText | null {
+export function createCustomerText(change: ChangeContext): PushText | null {
   const { previousOrder, order } = change;
   if (previousOrder === null) return null;
   if (hasCustomerStatusChanged(change)) return createStatusText(change);
@@ -80,7 +80,7 @@ export function createCustomerText(change: OrderChange): PushText | null {
   return null;
 }
 
-function createNewOrderText(change: OrderChange): PushText {
+function createNewOrderText(change: ChangeContext): PushText {
   const { order } = change;
   const dueTime = order.scheduledFor
     ? `for ${formatMessageTime(order.scheduledFor, change)}`
@@ -101,7 +101,7 @@ const STAFF_CANCELLATION_BODIES: Partial<Record<TerminationCause, string>> = {
 };
 
 /** Returns null unless the change is a new or cancelled order. */
-export function createStaffText(change: OrderChange): PushText | null {
+export function createStaffText(change: ChangeContext): PushText | null {
   const { previousOrder, order } = change;
   if (!previousOrder?.placedAt) return createNewOrderText(change);
   if (previousOrder.terminationCause || !order.terminationCause) return null;

@@ -4,7 +4,7 @@ import {
   type Receipt,
   type ReceiptRow,
 } from "@/domain/receipts";
-import { describeEta, type OrderChange } from "./orderMessages";
+import { describeEta, type ChangeContext } from "./orderMessages";
 import { renderReceiptHtml, type ReceiptHeading } from "./receiptHtml";
 
 function formatRow({ label, value }: ReceiptRow): string {
@@ -26,7 +26,7 @@ function renderReceiptText({ title, subtitle }: ReceiptHeading, receipt: Receipt
   return paragraphs.map((lines) => lines.filter(Boolean).join("\n")).join("\n\n");
 }
 
-export function createReceiptMail(change: OrderChange): {
+export function createReceiptMail(change: ChangeContext): {
   subject: string;
   text: string;
   html: string;

@@ -2,46 +2,32 @@ import type { Role } from "@/domain/accounts";
 import { ApiError, type CallOutput, type ParsedCallInput } from "@/domain/api";
 import {
   MAX_TEAM_SIZE,
-  TEAM_ROLES,
   teamMemberSchema,
   type RoleGrant,
   type TeamMember,
 } from "@/domain/settings";
-import type { Firestore, Transaction } from "firebase-admin/firestore";
-import { ensureProfile, hasOtherManager, requireActiveProfile } from "../accounts/profileStore";
-import { findOrCreateUser } from "../auth/findOrCreateUser";
+import {
+  ensureProfile,
+  getProfileReference,
+  isLastManager,
+  readTeamProfiles,
+  requireActiveProfile,
+} from "../accounts/profileStore";
+import { findOrCreateUser } from "../auth/authUsers";
 import type { Dependencies } from "../dependencies";
-import { readDocuments } from "../documents";
-import { syncRoleClaim, writeRole } from "./roleClaims";
+import { syncRoleClaims, writeRole } from "./roleClaims";
 
 type TeamDependencies = Pick<Dependencies, "firestore" | "auth" | "clock">;
 
-function readTeamProfiles(
-  firestore: Firestore,
-  transaction?: Transaction,
-): Promise<Omit<TeamMember, "hasSignedIn">[]> {
-  return readDocuments(
-    firestore.collection("profiles").where("role", "in", TEAM_ROLES),
-    teamMemberSchema.omit({ hasSignedIn: true }),
-    transaction,
-  );
-}
-
-async function changeRole(
-  dependencies: TeamDependencies,
-  userId: string,
-  role: Role,
-): Promise<void> {
-  const { firestore } = dependencies;
-  await firestore.runTransaction(async (transaction) => {
+function commitRole({ firestore }: TeamDependencies, userId: string, role: Role): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
     const team = await readTeamProfiles(firestore, transaction);
-    const member = team.find(({ id }) => id === userId);
-    if (!member) await requireActiveProfile(firestore, userId, transaction);
-    if (!member && team.length >= MAX_TEAM_SIZE) {
+    const isMember = team.some(({ id }) => id === userId);
+    if (!isMember) await requireActiveProfile(firestore, userId, transaction);
+    if (!isMember && team.length >= MAX_TEAM_SIZE) {
       throw new ApiError("limit_exceeded", `A team can have at most ${MAX_TEAM_SIZE} people.`);
     }
-    const isManagerDemotion = member?.role === "manager" && role !== "manager";
-    if (isManagerDemotion && !(await hasOtherManager(firestore, userId, transaction))) {
+    if (role !== "manager" && isLastManager(team, userId)) {
       throw new ApiError(
         "last_manager",
         "The shop needs a manager. Make someone else a manager first.",
@@ -49,19 +35,20 @@ async function changeRole(
     }
     writeRole(firestore, transaction, userId, role);
   });
-  await syncRoleClaim(dependencies, userId);
 }
 
 export async function listTeam({ firestore, auth }: TeamDependencies): Promise<TeamMember[]> {
   const profiles = await readTeamProfiles(firestore);
   const { users } = await auth.getUsers(profiles.map(({ id }) => ({ uid: id })));
   return profiles
-    .map((profile) => ({
-      ...profile,
-      hasSignedIn: users.some(
-        ({ uid, metadata }) => uid === profile.id && metadata.lastRefreshTime,
-      ),
-    }))
+    .map((profile) =>
+      teamMemberSchema.parse({
+        ...profile,
+        hasSignedIn: users.some(
+          ({ uid, metadata }) => uid === profile.id && metadata.lastRefreshTime,
+        ),
+      }),
+    )
     .sort((first, second) => first.email.localeCompare(second.email));
 }
 
@@ -72,7 +59,10 @@ export async function grantRole(
 ): Promise<CallOutput<"grantRole">> {
   const { uid: userId } = await findOrCreateUser(dependencies.auth, email);
   await ensureProfile(dependencies, userId);
-  await changeRole(dependencies, userId, role);
+  // The team is listed by the profile's address, which is null or stale if the Auth user's changed.
+  await getProfileReference(dependencies.firestore, userId).update({ email });
+  await commitRole(dependencies, userId, role);
+  await syncRoleClaims(dependencies);
   return {};
 }
 
@@ -83,7 +73,9 @@ export async function removeRole(
 ): Promise<CallOutput<"removeRole">> {
   const team = await readTeamProfiles(dependencies.firestore);
   for (const { id } of team.filter((member) => member.email === email)) {
-    await changeRole(dependencies, id, "customer");
+    await commitRole(dependencies, id, "customer");
   }
+  // Also runs when no member matches: an earlier attempt may have changed only the profile.
+  await syncRoleClaims(dependencies);
   return {};
 }

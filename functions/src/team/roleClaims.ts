@@ -1,6 +1,7 @@
 import { profileSchema, type Role } from "@/domain/accounts";
 import type { CollectionReference, Firestore, Transaction } from "firebase-admin/firestore";
 import { getProfileReference } from "../accounts/profileStore";
+import { findUser } from "../auth/authUsers";
 import type { Dependencies } from "../dependencies";
 import { readDocument } from "../documents";
 
@@ -10,7 +11,7 @@ function getPendingClaimCollection(firestore: Firestore): CollectionReference {
   return firestore.collection("pendingRoleClaims");
 }
 
-/** Auth cannot join `transaction`, so this also records that `syncRoleClaim` must follow. */
+/** Auth cannot join `transaction`, so this also records that `syncRoleClaims` must follow. */
 export function writeRole(
   firestore: Firestore,
   transaction: Transaction,
@@ -22,23 +23,20 @@ export function writeRole(
 }
 
 /** Copies `profile.role` to the custom claim. The profile stays locked, so no older role can win. */
-export function syncRoleClaim(
-  { firestore, auth }: ClaimDependencies,
-  userId: string,
-): Promise<void> {
+function syncRoleClaim({ firestore, auth }: ClaimDependencies, userId: string): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     const profile = await readDocument(
       getProfileReference(firestore, userId),
       profileSchema,
       transaction,
     );
-    const [user] = (await auth.getUsers([{ uid: userId }])).users;
+    const user = await findUser(auth, { uid: userId });
     if (user) await auth.setCustomUserClaims(userId, { role: profile?.role ?? "customer" });
     transaction.delete(getPendingClaimCollection(firestore).doc(userId));
   });
 }
 
-/** Completes each role change whose claim was not written. */
+/** Writes the claim of every role change that still lacks it. */
 export async function syncRoleClaims(dependencies: ClaimDependencies): Promise<void> {
   const pendingClaims = await getPendingClaimCollection(dependencies.firestore).get();
   await Promise.all(pendingClaims.docs.map(({ id }) => syncRoleClaim(dependencies, id)));

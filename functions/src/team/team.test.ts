@@ -20,6 +20,13 @@ async function readRoles({ email }) {
   return { claim: customClaims?.role, profile: profile.get("role") };
 }
 
+async function attemptRemovalDuringAuthOutage({ email }) {
+  jest
+    .spyOn(backend.auth, "setCustomUserClaims")
+    .mockRejectedValueOnce(new Error("Injected Auth outage"));
+  await expect(removeRole(backend, { email })).rejects.toThrow("Injected Auth outage");
+}
+
 test("grants a role to a customer, whatever the address's letter case", async () => {
   const customer = await backend.createUser("customer");
 
@@ -97,14 +104,29 @@ test("one of two managers who leave concurrently stays a manager", async () => {
 
 test("completes a removal whose claim could not be written", async () => {
   const staff = await backend.createUser("staff");
-  jest
-    .spyOn(backend.auth, "setCustomUserClaims")
-    .mockRejectedValueOnce(new Error("Injected Auth outage"));
-  await expect(removeRole(backend, { email: staff.email })).rejects.toThrow("Injected Auth outage");
+  await attemptRemovalDuringAuthOutage(staff);
 
   await syncRoleClaims(backend);
 
   expect(await readRoles(staff)).toEqual({ claim: "customer", profile: "customer" });
+});
+
+test("a retried removal writes the claim that the first attempt could not", async () => {
+  const staff = await backend.createUser("staff");
+  await attemptRemovalDuringAuthOutage(staff);
+
+  await manager.api.call("removeRole", { email: staff.email });
+
+  expect(await readRoles(staff)).toEqual({ claim: "customer", profile: "customer" });
+});
+
+test("lists a member whose profile was created without an email address", async () => {
+  const customer = await backend.createUser("customer");
+  await getProfileReference(backend.firestore, customer.userId).update({ email: null });
+
+  await manager.api.call("grantRole", { email: customer.email, role: "staff" });
+
+  expect(await manager.api.call("listTeam", {})).toHaveLength(2);
 });
 
 test("refuses a member above the team size limit", async () => {

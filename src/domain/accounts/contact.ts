@@ -14,7 +14,7 @@ export const phoneNumberSchema = z.string().transform((text, context) => {
   // Checks the length only: `isValid` would refuse ranges newer than the bundled metadata.
   if (phoneNumber?.isPossible()) return String(phoneNumber.number);
 
-  context.addIssue({ code: "custom", message: "Enter a phone number, such as 07700 900123." });
+  context.addIssue({ code: "custom", message: "Enter a phone number, such as 07700\u00A0900123." });
   return z.NEVER;
 });
 

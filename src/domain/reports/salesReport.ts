@@ -1,5 +1,5 @@
 import type { Order } from "../orders";
-import { addDays, formatShopTime, MINUTE_MS } from "../schedule";
+import { addDays, formatShopTime, HOUR_MS } from "../schedule";
 import { listBestSellers, summariseSales } from "./salesSummary";
 import { calculateOrderSales, getRevenuePence, sumSalesTotals } from "./salesTotals";
 import type {
@@ -10,7 +10,6 @@ import type {
   SalesTotals,
 } from "./schemas";
 
-const HOUR_MS = 60 * MINUTE_MS;
 const MIN_HOURLY_BUCKET_COUNT = 6;
 const BEST_SELLER_COUNT = 5;
 

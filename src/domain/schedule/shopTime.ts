@@ -9,7 +9,7 @@ type Instant = Date | string;
 
 export const MINUTE_MS = 60_000;
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
-const HOUR_MS = 60 * MINUTE_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 
 const formattersByTimezone = new Map<string, Intl.DateTimeFormat>();

@@ -37,7 +37,7 @@ export const shopSettingsSchema = z.object({
   shopLng: z.number().nullable(),
   deliveryEnabled: z.boolean(),
   /** Distinguishes a manager's choice of `deliveryEnabled: false` from the default. */
-  collectionOnlyConfirmed: z.boolean().default(false),
+  collectionOnlyConfirmed: z.boolean(),
   deliveryRadiusM: z.int(),
   deliveryFeePence: penceSchema,
   /** Null means that delivery is never free. */
