@@ -37,9 +37,9 @@ test("checkout: slots and a declined card", async ({ page, backend, context }) =
   await captureScreen(page, "checkout-content");
 
   await page.getByRole("button", { name: /^As soon as possible/ }).click();
-  await page.getByLabel("Jump to a time").fill("20:20");
+  await page.getByRole("radio", { name: "20:15, full" }).waitFor();
   await captureScreen(page, "checkout-slots");
-  await page.getByRole("button", { name: /^Choose 20:30/ }).click();
+  await page.getByRole("radio", { name: "20:30" }).click();
 
   const popup = await openPaymentPage(page);
   await captureScreen(page, "checkout-submitting");

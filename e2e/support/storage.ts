@@ -21,6 +21,13 @@ export async function presetStorage(
 
 /** Stores a basket, as if the customer had filled it earlier. Call it before `page.goto`. */
 export function presetBasket(page: Page, basket: Partial<Basket>): Promise<void> {
-  const value = { lines: [], fulfilment: "collection", dealCode: null, allergies: null, ...basket };
+  const value = {
+    lines: [],
+    fulfilment: "collection",
+    dealCode: null,
+    allergies: [],
+    omittedAllergies: [],
+    ...basket,
+  };
   return presetStorage(page, "localStorage", "basket", { formatVersion: 1, value });
 }

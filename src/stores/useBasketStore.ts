@@ -16,19 +16,20 @@ import { createValidatedStorage } from "./validatedStorage";
 
 const basketStateSchema = basketSchema.extend({
   lines: z.array(storedBasketLineSchema),
-  /** The allergies declared for this order. Null means that the profile's saved allergies apply. */
-  allergies: allergenListSchema.nullable(),
+  /** Declared for this order, in addition to the profile's saved allergies. */
+  allergies: allergenListSchema,
+  /** The saved allergies that the customer deselected for this order. */
+  omittedAllergies: allergenListSchema,
 });
 type BasketState = z.infer<typeof basketStateSchema>;
 
+const EMPTY_BASKET = { lines: [], dealCode: null, allergies: [], omittedAllergies: [] };
+
 export const useBasketStore = create<BasketState>()(
-  persist(
-    (): BasketState => ({ lines: [], fulfilment: "collection", dealCode: null, allergies: null }),
-    {
-      name: "basket",
-      storage: createValidatedStorage(basketStateSchema),
-    },
-  ),
+  persist((): BasketState => ({ ...EMPTY_BASKET, fulfilment: "collection" }), {
+    name: "basket",
+    storage: createValidatedStorage(basketStateSchema),
+  }),
 );
 
 const { onFinishHydration, hasHydrated } = useBasketStore.persist;
@@ -67,12 +68,24 @@ export function setDealCode(dealCode: string | null): void {
   useBasketStore.setState({ dealCode });
 }
 
-export function setOrderAllergies(allergies: Allergen[] | null): void {
-  useBasketStore.setState({ allergies });
+/** Stores only the difference from `savedAllergies`, so that a profile loaded or edited later still applies. */
+export function setOrderAllergies(selectedAllergies: Allergen[], savedAllergies: Allergen[]): void {
+  useBasketStore.setState({
+    allergies: selectedAllergies.filter((allergen) => !savedAllergies.includes(allergen)),
+    omittedAllergies: savedAllergies.filter((allergen) => !selectedAllergies.includes(allergen)),
+  });
+}
+
+/** Also restores the omitted allergies. */
+export function addOrderAllergies(addedAllergies: Allergen[]): void {
+  useBasketStore.setState(({ allergies }) => ({
+    allergies: [...new Set([...allergies, ...addedAllergies])],
+    omittedAllergies: [],
+  }));
 }
 
 export function clearBasket(): void {
-  useBasketStore.setState({ lines: [], dealCode: null, allergies: null });
+  useBasketStore.setState(EMPTY_BASKET);
 }
 
 subscribeToSignOut(clearBasket);

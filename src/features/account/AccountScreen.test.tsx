@@ -1,6 +1,5 @@
 import { ApiError } from "@/domain/api";
-import { useBasketStore } from "@/stores";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { buildProfile, buildSettings } from "../../../dev/testing/builders";
 import {
   createFakeAppleSignIn,
@@ -9,6 +8,7 @@ import {
 import { createFakeAuthentication } from "../../../dev/testing/fakes/authentication";
 import { createFakePushNotifications } from "../../../dev/testing/fakes/pushNotifications";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { fillField, pressControl } from "../../../dev/testing/screenActions";
 
 let handlers;
 
@@ -23,12 +23,6 @@ function renderSignedIn(url, options = {}) {
   return renderApp(url, { role: "customer", handlers, ...options });
 }
 
-/** A sheet's button comes after the screen's button of the same name. */
-async function pressButton(name) {
-  fireEvent.press((await screen.findAllByRole("button", { name })).at(-1));
-  await act(() => jest.advanceTimersByTimeAsync(100));
-}
-
 describe("Account", () => {
   test("shows a customer their profile without staff mode", async () => {
     await renderSignedIn("/account");
@@ -40,7 +34,7 @@ describe("Account", () => {
   test("opens staff mode for staff", async () => {
     await renderSignedIn("/account", { role: "staff" });
 
-    await pressButton(/^Staff mode/);
+    await pressControl(/^Staff mode/);
 
     expect(screen).toHavePathname("/staff");
   });
@@ -70,8 +64,8 @@ describe("Account", () => {
     });
     const signOut = jest.spyOn(authentication, "signOut");
 
-    await pressButton("Sign out");
-    await pressButton("Sign out");
+    await pressControl("Sign out");
+    await pressControl("Sign out");
 
     expect(handlers.unregisterPushToken.mock.invocationCallOrder[0]).toBeLessThan(
       signOut.mock.invocationCallOrder[0],
@@ -81,7 +75,7 @@ describe("Account", () => {
   test("opens the data page while signed out", async () => {
     await renderApp("/account");
 
-    await pressButton(/^Your data/);
+    await pressControl(/^Your data/);
 
     expect(screen.getByRole("heading", { name: "What we keep" })).toBeOnTheScreen();
   });
@@ -101,13 +95,13 @@ describe("Shop information", () => {
 describe("Your details", () => {
   async function editPhoneNumber(text) {
     await renderSignedIn("/profile");
-    fireEvent.changeText(await screen.findByLabelText("Phone number"), text);
+    await fillField("Phone number", text);
   }
 
   test("saves the details and closes", async () => {
     await editPhoneNumber("07700 900456");
 
-    await pressButton("Save details");
+    await pressControl("Save details");
 
     expect(handlers.updateProfile).toHaveBeenCalledWith({ name: "Sam", phone: "+447700900456" });
     expect(screen).not.toHavePathname("/profile");
@@ -117,7 +111,7 @@ describe("Your details", () => {
     handlers.updateProfile.mockRejectedValue(new ApiError("internal", "That didn't save."));
     await editPhoneNumber("07700 900456");
 
-    await pressButton("Save details");
+    await pressControl("Save details");
 
     expect(screen.getByText("That didn't save.")).toBeOnTheScreen();
     expect(screen.getByLabelText("Phone number")).toHaveDisplayValue("07700 900456");
@@ -126,29 +120,33 @@ describe("Your details", () => {
   test("asks before it discards a change", async () => {
     await editPhoneNumber("07700 900456");
 
-    await pressButton("Back");
+    await pressControl("Back");
 
     expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
   });
 });
 
 describe("Your allergies", () => {
-  async function savePeanutAllergy(options) {
-    await renderSignedIn("/allergies", options);
-    fireEvent.press(await screen.findByRole("checkbox", { name: "Peanuts" }));
-    await pressButton("Save allergies");
-  }
-
   test("saves the chosen allergies", async () => {
-    await savePeanutAllergy();
+    await renderSignedIn("/allergies");
+
+    await pressControl("Peanuts", "checkbox");
+    await pressControl("Save allergies");
 
     expect(handlers.updateProfile).toHaveBeenCalledWith({ allergies: ["peanuts"] });
   });
 
-  test("adds them to the allergies declared for the current order", async () => {
-    await savePeanutAllergy({ basket: { allergies: ["milk"] } });
+  test("does not show the next account a save that finished after sign-out", async () => {
+    let resolveCall;
+    handlers.updateProfile.mockReturnValue(new Promise((resolve) => (resolveCall = resolve)));
+    const { authentication } = await renderSignedIn("/allergies");
+    await pressControl("Save allergies");
+    await act(() => authentication.signOut());
+    await act(async () => resolveCall(buildProfile({ allergies: ["peanuts"] })));
 
-    expect(useBasketStore.getState().allergies).toEqual(["milk", "peanuts"]);
+    await act(() => authentication.signInWithCustomToken("next-account"));
+
+    expect(await screen.findByRole("checkbox", { name: "Peanuts" })).not.toBeChecked();
   });
 });
 
@@ -157,8 +155,8 @@ describe("Delete account", () => {
 
   async function confirmDeletion(services = {}) {
     await renderSignedIn("/delete-account", { services });
-    await pressButton("Delete my account");
-    await pressButton("Delete for good");
+    await pressControl("Delete my account");
+    await pressControl("Delete for good");
   }
 
   test("returns to Account, signed out", async () => {

@@ -35,13 +35,13 @@ export function AccountScreen(): ReactNode {
               icon={Store}
               title="Shop information"
               subtitle="Address, hours and phone"
-              onPress={() => router.push("/shop-information")}
+              onPress={() => router.navigate("/shop-information")}
             />
             <ListRow
               icon={LockKeyhole}
               title="Your data"
               subtitle="What we keep, and why"
-              onPress={() => router.push("/privacy")}
+              onPress={() => router.navigate("/privacy")}
             />
           </ListCard>
           {session && <SessionActions />}

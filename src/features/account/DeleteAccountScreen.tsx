@@ -21,7 +21,7 @@ function DeletionSheet({ onClose }: { onClose(): void }): ReactNode {
   return (
     <ConfirmationSheet
       title="Delete your account?"
-      message="It's deleted straight away, and we can't bring it back."
+      message="This is immediate and can't be undone."
       confirmLabel="Delete for good"
       cancelLabel="Keep my account"
       isLoading={isPending}

@@ -1,4 +1,4 @@
-import type { Profile } from "@/domain/accounts";
+import { profileDetailsSchema, type Profile } from "@/domain/accounts";
 import { ContactFields, useContactForm, useProfileMutation } from "@/features/auth";
 import { ConnectivityBanner, ListCard, ListRow, ScreenBody } from "@/ui";
 import Mail from "lucide-react-native/icons/mail";
@@ -9,7 +9,7 @@ import { SaveProfileButton } from "./components/SaveProfileButton";
 
 function ProfileForm({ profile }: { profile: Profile }): ReactNode {
   const mutation = useProfileMutation();
-  const form = useContactForm(profile);
+  const form = useContactForm(profile, profileDetailsSchema);
   const { isDirty } = useFormState({ control: form.control });
   const saveDetails = form.handleSubmit((details) => mutation.mutate(details));
 

@@ -1,8 +1,9 @@
 import { ApiError } from "@/domain/api";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildProfile } from "../../../dev/testing/builders";
 import { createFakeAppleSignIn } from "../../../dev/testing/fakes/appleSignIn";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { advanceTime, fillField, pressControl } from "../../../dev/testing/screenActions";
 
 const EMAIL = "sam@example.com";
 const CODE = "481902";
@@ -17,13 +18,9 @@ beforeEach(() => {
   };
 });
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
-
 async function submitEmail(email = EMAIL) {
-  fireEvent.changeText(await screen.findByLabelText("Email address"), email);
-  await pressButton("Email me a code");
+  await fillField("Email address", email);
+  await pressControl("Email me a code");
 }
 
 async function openCodeStep(url = "/sign-in") {
@@ -72,7 +69,7 @@ describe("email step", () => {
     await renderApp("/sign-in", { handlers });
     await submitEmail();
 
-    await pressButton("Enter code");
+    await pressControl("Enter code");
 
     expect(await screen.findByLabelText("Six-digit code")).toBeOnTheScreen();
   });
@@ -103,7 +100,7 @@ describe("code step", () => {
     handlers.verifyCode.mockRejectedValueOnce(new ApiError("timeout", "This is taking too long."));
     fireEvent.changeText(await openCodeStep(), CODE);
 
-    await pressButton("Try again");
+    await pressControl("Try again");
 
     await waitForPathname("/");
     expect(handlers.verifyCode).toHaveBeenNthCalledWith(2, { email: EMAIL, code: CODE });
@@ -128,9 +125,9 @@ describe("code step", () => {
 
   test("sends a new code after the countdown", async () => {
     await openCodeStep();
-    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    await advanceTime(30_000);
 
-    await pressButton("Send a new code");
+    await pressControl("Send a new code");
 
     expect(await screen.findByText(/^We sent a new code/)).toBeOnTheScreen();
     expect(screen.getByText("Send a new code in 0:30")).toBeOnTheScreen();
@@ -139,7 +136,7 @@ describe("code step", () => {
   test("goes back to the email step with the address kept", async () => {
     await openCodeStep();
 
-    await pressButton("Back");
+    await pressControl("Back");
 
     expect(await screen.findByLabelText("Email address")).toHaveDisplayValue(EMAIL);
   });
@@ -148,10 +145,10 @@ describe("code step", () => {
 describe("after signing in", () => {
   test("returns to the previous screen", async () => {
     await renderApp("/account", { handlers });
-    await pressButton("Sign in");
+    await pressControl("Sign in");
     await submitEmail();
 
-    fireEvent.changeText(await screen.findByLabelText("Six-digit code"), CODE);
+    await fillField("Six-digit code", CODE);
 
     expect(await screen.findByRole("button", { name: "Sign out" })).toBeOnTheScreen();
   });
@@ -164,7 +161,7 @@ describe("after signing in", () => {
 
     fireEvent.changeText(codeField, CODE);
 
-    await waitFor(() => expect(screen).toHavePathname(expectedPathname));
+    await waitForPathname(expectedPathname);
   });
 });
 
@@ -174,8 +171,7 @@ describe("Apple", () => {
       handlers,
       services: { appleSignIn: createFakeAppleSignIn(overrides) },
     });
-    await pressButton("Continue with Apple");
-    await act(() => jest.advanceTimersByTimeAsync(100));
+    await pressControl("Continue with Apple");
   }
 
   test("saves Apple's name to a profile that has none", async () => {

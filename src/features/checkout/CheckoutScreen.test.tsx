@@ -1,194 +1,176 @@
 import { ApiError } from "@/domain/api";
-import { listQuoteChanges, priceBasket } from "@/domain/pricing";
-import { saveBasketLine, setOrderAllergies, useBasketStore } from "@/stores";
-import { act, fireEvent, screen } from "expo-router/testing-library";
-import { DEMO_CATEGORIES } from "../../../dev/seed/demoShop";
-import { buildOrder, buildProfile } from "../../../dev/testing/builders";
+import { saveBasketLine, useBasketStore } from "@/stores";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { buildProfile } from "../../../dev/testing/builders";
 import { buildDemoLine } from "../../../dev/testing/demoOrders";
-import type { FakeHandlers } from "../../../dev/testing/fakes/apiClient";
 import { createFakeNetworkMonitor } from "../../../dev/testing/fakes/networkMonitor";
 import { createFakePaymentBrowser } from "../../../dev/testing/fakes/paymentBrowser";
-import { buildBasket, buildPricingContext } from "../../../dev/testing/pricingBuilders";
-import { renderApp } from "../../../dev/testing/renderApp";
+import { buildBasket } from "../../../dev/testing/pricingBuilders";
+import {
+  findPlaceOrderButton,
+  placedOrder,
+  placeOrder,
+  pressPlaceOrder,
+  renderCheckout,
+  submitCheckout,
+} from "../../../dev/testing/renderCheckout";
+import { advanceTime, fillField, pressControl } from "../../../dev/testing/screenActions";
+import { DOUBLE_TAP_TIMEOUT_MS } from "./components/DoubleTapGuard";
 import { useCheckoutStore } from "./useCheckoutStore";
 
 const SLOT = "2027-01-15T19:30:00.000Z";
-const order = buildOrder();
-const placeOrder = jest.fn();
 
-async function renderCheckout(
-  handlers: FakeHandlers = {},
-  options: Parameters<typeof renderApp>[1] = {},
-) {
-  const services = await renderApp("/checkout", {
-    role: "customer",
-    categories: DEMO_CATEGORIES,
-    basket: buildBasket(),
-    ...options,
-    handlers: {
-      placeOrder,
-      getOrder: () => order,
-      validateBasket({ basket, expectedQuote }) {
-        const quote = priceBasket(basket, buildPricingContext());
-        return { quote, changes: listQuoteChanges(expectedQuote, quote) };
-      },
-      ...handlers,
-    },
+describe("double taps", () => {
+  test("sends one order for two taps on Place order", async () => {
+    await renderCheckout();
+    const button = await findPlaceOrderButton();
+    await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+
+    await screen.findByRole("heading", { name: "Order 142" });
+    expect(placeOrder).toHaveBeenCalledTimes(1);
   });
-  await screen.findByText("Place order");
-  return services;
-}
 
-function getPlaceOrderButton() {
-  return screen.getByRole("button", { name: /^Place order/ });
-}
+  test("ignores a tap just after Checkout opens", async () => {
+    await renderCheckout();
 
-async function submitCheckout() {
-  fireEvent.press(getPlaceOrderButton());
-  await screen.findByRole("heading", { name: "Order 142" });
-}
+    await pressControl(/^Place order/);
 
-beforeEach(() => {
-  useCheckoutStore.setState(useCheckoutStore.getInitialState());
-  placeOrder.mockReset().mockResolvedValue({ order, paymentUrl: null });
+    expect(placeOrder).not.toHaveBeenCalled();
+  });
+
+  test("ignores a tap just after a sheet closes", async () => {
+    await renderCheckout();
+    await pressControl("Any allergies?");
+    await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
+    await pressControl("Done");
+
+    await pressControl(/^Place order/);
+
+    expect(placeOrder).not.toHaveBeenCalled();
+  });
 });
 
-test("sends one order for a double tap", async () => {
-  await renderCheckout();
+describe("a first-time customer's contact details", () => {
+  beforeEach(async () => {
+    const getProfile = () => buildProfile({ name: "", phone: "" });
+    await renderCheckout({ handlers: { getProfile, updateProfile: buildProfile } });
+    await pressControl("Add your name and number");
+    await fillField("Name", "Alex");
+  });
 
-  fireEvent.press(getPlaceOrderButton());
-  await submitCheckout();
+  test("are sent with the order", async () => {
+    await fillField("Phone number", "07700 900456");
+    await pressControl("Save");
 
-  expect(placeOrder).toHaveBeenCalledTimes(1);
+    expect(await submitCheckout()).toMatchObject({ contactName: "Alex", phone: "+447700900456" });
+  });
+
+  test("must be saved before ordering", async () => {
+    await pressControl("Close");
+
+    expect(await findPlaceOrderButton()).toBeDisabled();
+  });
+
+  test("need a phone number", async () => {
+    await pressControl("Save");
+
+    expect(screen.getByText(/^Enter a phone number/)).toBeOnTheScreen();
+  });
+});
+
+describe("slots", () => {
+  async function openTimeSheet(handlers = {}) {
+    await renderCheckout({ handlers });
+    await pressControl("As soon as possible");
+  }
+
+  test("jumps to the slot nearest to the picked time", async () => {
+    await openTimeSheet();
+    await pressControl("Tomorrow", "radio");
+
+    await fillField("Jump to a time", "22:10");
+    await pressControl("22:15", "radio");
+
+    expect(await submitCheckout()).toMatchObject({ scheduledFor: "2027-01-16T22:15:00.000Z" });
+  });
+
+  test("pages to the last slot of the day", async () => {
+    await openTimeSheet();
+
+    await pressControl("Later times");
+
+    expect(screen.getByRole("radio", { name: "23:45" })).toBeOnTheScreen();
+  });
+
+  test("disables a full slot", async () => {
+    await openTimeSheet({ listFullSlots: () => [SLOT] });
+
+    expect(screen.getByLabelText("19:30, full")).toBeDisabled();
+  });
+
+  test("asks for another time when the chosen slot expires", async () => {
+    await openTimeSheet();
+    await pressControl("19:30", "radio");
+
+    jest.setSystemTime(new Date("2027-01-15T19:11:00Z"));
+    await advanceTime(10_000);
+
+    expect(screen.getByText(/That time is no longer available/)).toBeOnTheScreen();
+    expect(await findPlaceOrderButton()).toBeDisabled();
+  });
 });
 
 test("opens tracking after the payment page of an authorised payment", async () => {
   const paymentBrowser = createFakePaymentBrowser();
-  placeOrder.mockResolvedValue({
-    order: { ...order, placedAt: null },
-    paymentUrl: "https://pay.test/1",
-  });
-  await renderCheckout(
-    { confirmPayment: () => ({ order, wasDeclined: false }) },
-    { services: { paymentBrowser } },
-  );
+  const paymentUrl = "https://pay.test/1";
+  const confirmPayment = () => ({ order: placedOrder, wasDeclined: false });
+  await renderCheckout({ handlers: { confirmPayment }, services: { paymentBrowser } });
+  placeOrder.mockResolvedValue({ order: { ...placedOrder, placedAt: null }, paymentUrl });
 
   await submitCheckout();
 
-  expect(paymentBrowser.openedUrls).toEqual(["https://pay.test/1"]);
-});
-
-test("asks a first-time customer for a name and phone number", async () => {
-  await renderCheckout({
-    getProfile: () => buildProfile({ name: "", phone: "" }),
-    updateProfile: buildProfile,
-  });
-  expect(getPlaceOrderButton()).toBeDisabled();
-
-  fireEvent.press(screen.getByText("Add your name and number"));
-  fireEvent.changeText(await screen.findByLabelText("Name"), "Alex");
-  fireEvent.changeText(screen.getByLabelText("Phone number"), "07700 900456");
-  fireEvent.press(screen.getByText("Save"));
-  await screen.findByText("Alex · 07700 900456");
-  await submitCheckout();
-
-  expect(placeOrder.mock.lastCall[0]).toMatchObject({
-    contactName: "Alex",
-    phone: "+447700900456",
-  });
-});
-
-test("refuses an empty phone number", async () => {
-  await renderCheckout({ getProfile: () => buildProfile({ phone: "" }) });
-
-  fireEvent.press(screen.getByText("Add your name and number"));
-  fireEvent.press(await screen.findByText("Save"));
-
-  expect(await screen.findByText(/^Enter a phone number/)).toBeOnTheScreen();
-});
-
-test("orders for the slot nearest to the picked time", async () => {
-  await renderCheckout();
-
-  fireEvent.press(screen.getByText("As soon as possible"));
-  fireEvent.press(await screen.findByText("Tomorrow"));
-  fireEvent.changeText(screen.getByLabelText("Jump to a time"), "18:10");
-  fireEvent.press(screen.getByText("Choose 18:15"));
-  await submitCheckout();
-
-  expect(placeOrder.mock.lastCall[0].scheduledFor).toBe("2027-01-16T18:15:00.000Z");
-});
-
-test("disables a full slot", async () => {
-  await renderCheckout({ listFullSlots: () => [SLOT] });
-
-  fireEvent.press(screen.getByText("As soon as possible"));
-
-  expect(await screen.findByLabelText("19:30, full")).toBeDisabled();
-});
-
-test("asks for another time when the chosen slot expires", async () => {
-  await renderCheckout();
-  fireEvent.press(screen.getByText("As soon as possible"));
-  fireEvent.press(await screen.findByText("19:30"));
-  expect(getPlaceOrderButton()).toBeEnabled();
-
-  jest.setSystemTime(new Date("2027-01-15T19:11:00Z"));
-  await act(() => jest.advanceTimersByTimeAsync(10_000));
-
-  expect(screen.getByText(/That time is no longer available/)).toBeOnTheScreen();
-  expect(getPlaceOrderButton()).toBeDisabled();
+  expect(paymentBrowser.openedUrls).toEqual([paymentUrl]);
 });
 
 test("omits a deal code that does not apply", async () => {
-  await renderCheckout({}, { basket: buildBasket({ dealCode: "LANTERN10" }) });
+  await renderCheckout({ basket: buildBasket({ dealCode: "LANTERN10" }) });
 
-  await submitCheckout();
-
-  expect(placeOrder.mock.lastCall[0].basket.dealCode).toBeNull();
-});
-
-describe("with a conflicting allergy", () => {
-  beforeEach(() => renderCheckout({ getProfile: () => buildProfile({ allergies: ["sesame"] }) }));
-
-  test("places the order only after a confirmation", async () => {
-    expect(getPlaceOrderButton()).toBeDisabled();
-
-    fireEvent.press(screen.getByText(/^I understand/));
-    await submitCheckout();
-
-    expect(placeOrder.mock.lastCall[0]).toMatchObject({
-      allergies: ["sesame"],
-      allergyConflictsConfirmed: true,
-    });
-  });
-
-  test("withdraws the confirmation when the conflicts change", () => {
-    fireEvent.press(screen.getByText(/^I understand/));
-
-    act(() => setOrderAllergies(["sesame", "gluten"]));
-
-    expect(getPlaceOrderButton()).toBeDisabled();
-  });
+  expect(await submitCheckout()).toMatchObject({ basket: { dealCode: null } });
 });
 
 test("uses a new order id after a refusal", async () => {
-  placeOrder.mockRejectedValueOnce(new ApiError("limit_exceeded", "You have 5 orders waiting."));
   await renderCheckout();
-  fireEvent.press(getPlaceOrderButton());
+  placeOrder.mockRejectedValueOnce(new ApiError("limit_exceeded", "You have 5 orders waiting."));
+  await pressPlaceOrder();
   await screen.findByText("You have 5 orders waiting.");
 
-  await submitCheckout();
+  const { orderId } = await submitCheckout();
 
-  expect(new Set(placeOrder.mock.calls.map(([{ orderId }]) => orderId)).size).toBe(2);
+  expect(orderId).not.toBe(placeOrder.mock.calls[0][0].orderId);
 });
 
-test("finishes a timed-out order on reconnection, and keeps a line added since", async () => {
+test("reports a failure that arrives after the customer has left Checkout", async () => {
+  let rejectCall;
+  await renderCheckout();
+  placeOrder.mockReturnValue(new Promise((_resolve, reject) => (rejectCall = reject)));
+  await pressPlaceOrder();
+  await pressControl("Back");
+
+  await act(async () => rejectCall(new ApiError("shop_closed", "We're closed.")));
+
+  expect(await screen.findByText("Your order isn't confirmed.")).toBeOnTheScreen();
+});
+
+test("keeps a line added while a timed-out order awaits reconnection, with its allergies", async () => {
   const networkMonitor = createFakeNetworkMonitor();
   const laterLine = buildDemoLine("Siu Mai");
+  const basket = { ...buildBasket(), allergies: ["milk"] };
+  await renderCheckout({ basket, services: { networkMonitor } });
   placeOrder.mockRejectedValueOnce(new ApiError("timeout", "This is taking too long."));
-  await renderCheckout({}, { services: { networkMonitor } });
-  fireEvent.press(getPlaceOrderButton());
+  await pressPlaceOrder();
   await screen.findByText("We couldn't confirm your order");
   await act(async () => networkMonitor.setConnected(false));
   act(() => void saveBasketLine(laterLine));
@@ -196,7 +178,7 @@ test("finishes a timed-out order on reconnection, and keeps a line added since",
   act(() => networkMonitor.setConnected(true));
 
   await screen.findByRole("heading", { name: "Order 142" });
-  expect(useBasketStore.getState().lines).toEqual([laterLine]);
+  expect(useBasketStore.getState()).toMatchObject({ lines: [laterLine], allergies: ["milk"] });
 });
 
 test("clears the remembered choices on sign-out", async () => {

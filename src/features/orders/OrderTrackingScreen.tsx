@@ -35,7 +35,7 @@ export function OrderTrackingScreen(): ReactNode {
         trailing={
           order &&
           hasReceipt(order) && (
-            <TextButton label="Receipt" onPress={() => router.push(`/receipt/${order.id}`)} />
+            <TextButton label="Receipt" onPress={() => router.navigate(`/receipt/${order.id}`)} />
           )
         }
       />

@@ -1,6 +1,6 @@
 import { ApiError } from "@/domain/api";
 import { useBasketStore } from "@/stores";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import {
   buildBasketLine,
@@ -10,6 +10,7 @@ import {
   buildProfile,
 } from "../../../dev/testing/builders";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { advanceTime, pressControl } from "../../../dev/testing/screenActions";
 import { buildTrackedOrder } from "../../../dev/testing/trackedOrders";
 
 const satay = buildMenuItem({ name: "Chicken Satay", pricePence: 690, allergens: ["peanuts"] });
@@ -20,7 +21,6 @@ const [satayLine, harGauLine] = [satay, harGau].map(({ id, name }) =>
 );
 const pastOrder = buildTrackedOrder("completed", { lines: [satayLine, harGauLine] });
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 const buildPage = (orders, nextBeforeNumber = null) => ({ orders, nextBeforeNumber });
 
 function renderWithPastOrder(url, { order = pastOrder, basket, handlers } = {}) {
@@ -73,7 +73,7 @@ describe("Orders", () => {
     await renderWithPastOrder("/orders", { handlers: { listActiveOrders, listPastOrders } });
     await screen.findByText("Your food is ready to collect");
 
-    await act(() => jest.advanceTimersByTimeAsync(6000));
+    await advanceTime(6000);
 
     expect(screen.getByText("Collected")).toBeOnTheScreen();
   });
@@ -84,7 +84,7 @@ describe("Orders", () => {
       .mockRejectedValueOnce(new ApiError("internal", "Failed."));
     await renderWithPastOrder("/orders", { handlers: { listPastOrders } });
 
-    await pressButton("Try again");
+    await pressControl("Try again");
 
     expect(await screen.findByText("Order 142")).toBeOnTheScreen();
   });
@@ -94,7 +94,7 @@ describe("Reorder", () => {
   test("opens the basket with the available lines and a notice", async () => {
     await renderWithPastOrder("/orders");
 
-    await pressButton("Reorder order 142");
+    await pressControl("Reorder order 142");
 
     expect(await screen.findByText(/^1 item skipped.*Har Gau/)).toBeOnTheScreen();
     expect(useBasketStore.getState().lines).toMatchObject([{ itemId: satay.id, quantity: 2 }]);
@@ -108,8 +108,8 @@ describe("Reorder", () => {
       basket: { lines: [buildBasketLine(satay, { quantity: 5 })] },
     });
 
-    await pressButton("Reorder order 142");
-    await pressButton(buttonName);
+    await pressControl("Reorder order 142");
+    await pressControl(buttonName);
 
     expect(useBasketStore.getState().lines).toMatchObject([{ quantity: expectedQuantity }]);
   });
@@ -121,7 +121,7 @@ describe("Reorder", () => {
       basket: { lines },
     });
 
-    await pressButton("Reorder order 142");
+    await pressControl("Reorder order 142");
 
     expect(await screen.findByText(/^1 item skipped/)).toBeOnTheScreen();
     expect(useBasketStore.getState().lines).toEqual(lines);
@@ -136,15 +136,11 @@ describe("Reorder", () => {
   });
 
   test("declares the past order's allergies again", async () => {
-    await renderWithPastOrder("/orders", {
-      order: { ...pastOrder, allergies: ["sesame"] },
-      handlers: { getProfile: () => buildProfile({ allergies: ["peanuts"] }) },
-    });
-    await screen.findByText("Contains peanuts");
+    await renderWithPastOrder("/orders", { order: { ...pastOrder, allergies: ["sesame"] } });
 
-    await pressButton("Reorder order 142");
+    await pressControl("Reorder order 142");
 
-    expect(useBasketStore.getState().allergies).toEqual(["peanuts", "sesame"]);
+    expect(useBasketStore.getState().allergies).toEqual(["sesame"]);
   });
 });
 
@@ -173,7 +169,7 @@ describe("Home", () => {
       handlers: { listActiveOrders: () => [order], getOrder: () => order },
     });
 
-    await pressButton(/Ready around 19:22/);
+    await pressControl(/Ready around 19:22/);
 
     expect(await screen.findByRole("heading", { name: "Order 142" })).toBeOnTheScreen();
   });

@@ -1,9 +1,10 @@
 import { ApiError } from "@/domain/api";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { AccessibilityInfo } from "react-native";
 import { buildOrderLine, buildSettings } from "../../../dev/testing/builders";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { advanceTime, pressControl } from "../../../dev/testing/screenActions";
 import { DELIVERY_FIELDS } from "../../../dev/testing/boardOrders";
 import {
   buildTerminatedOrder,
@@ -13,10 +14,6 @@ import {
 
 const placedOrder = buildTrackedOrder("placed");
 const preparingOrder = buildTrackedOrder("preparing", { id: placedOrder.id });
-
-const advanceSeconds = (secondCount) =>
-  act(() => jest.advanceTimersByTimeAsync(secondCount * 1000));
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 
 async function renderTracking(order, handlers = {}) {
   const getOrder = jest.fn(() => order);
@@ -62,7 +59,7 @@ describe("content", () => {
     const lines = [buildOrderLine({ allergens: { contains: ["soya"], isComplete: true } })];
     await renderTracking({ ...preparingOrder, lines, allergies: ["peanuts"] });
 
-    await pressButton(/^Receipt/);
+    await pressControl(/^Receipt/);
 
     expect(await screen.findByText("Contains soya")).toBeOnTheScreen();
     expect(screen.getByText("Your allergies: peanuts")).toBeOnTheScreen();
@@ -74,7 +71,7 @@ describe("polling", () => {
     const getOrder = await renderTracking(placedOrder);
 
     getOrder.mockReturnValue(preparingOrder);
-    await advanceSeconds(3);
+    await advanceTime(3000);
 
     expect(screen.getByText("Your food is in the wok")).toBeOnTheScreen();
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
@@ -86,7 +83,7 @@ describe("polling", () => {
     const getOrder = await renderTracking(preparingOrder);
 
     getOrder.mockReturnValue(placedOrder);
-    await advanceSeconds(3);
+    await advanceTime(3000);
 
     expect(screen.getByText("Your food is in the wok")).toBeOnTheScreen();
   });
@@ -97,7 +94,7 @@ describe("polling", () => {
     getOrder
       .mockReturnValue(preparingOrder)
       .mockRejectedValueOnce(new ApiError("internal", "Failed."));
-    await advanceSeconds(5);
+    await advanceTime(5000);
 
     expect(screen.getByText("Your food is in the wok")).toBeOnTheScreen();
   });
@@ -105,7 +102,7 @@ describe("polling", () => {
   test("stops when the order is finished", async () => {
     const getOrder = await renderTracking(buildTrackedOrder("completed", PAID_CARD_FIELDS));
 
-    await advanceSeconds(10);
+    await advanceTime(10_000);
 
     expect(getOrder).toHaveBeenCalledTimes(1);
   });
@@ -114,7 +111,7 @@ describe("polling", () => {
     const getOrder = await renderTracking(placedOrder);
 
     act(() => router.push("/basket"));
-    await advanceSeconds(10);
+    await advanceTime(10_000);
 
     expect(getOrder).toHaveBeenCalledTimes(1);
   });
@@ -125,9 +122,9 @@ describe("cancellation", () => {
     const cancelOrder = jest.fn(() => buildTerminatedOrder(placedOrder, "customer_cancellation"));
     await renderTracking(placedOrder, { cancelOrder });
 
-    await pressButton("Cancel order");
+    await pressControl("Cancel order");
     expect(cancelOrder).not.toHaveBeenCalled();
-    await pressButton("Yes, cancel it");
+    await pressControl("Yes, cancel it");
 
     expect(await screen.findByText("You cancelled this order")).toBeOnTheScreen();
   });
@@ -137,8 +134,8 @@ describe("cancellation", () => {
       cancelOrder: () => Promise.reject(new ApiError("internal", "Please try again.")),
     });
 
-    await pressButton("Cancel order");
-    await pressButton("Yes, cancel it");
+    await pressControl("Cancel order");
+    await pressControl("Yes, cancel it");
 
     expect(await screen.findByText("Please try again.")).toBeOnTheScreen();
   });
@@ -151,10 +148,10 @@ describe("cancellation", () => {
 
   test("explains an acceptance that arrives while the sheet is open", async () => {
     const getOrder = await renderTracking(placedOrder);
-    await pressButton("Cancel order");
+    await pressControl("Cancel order");
 
     getOrder.mockReturnValue(preparingOrder);
-    await advanceSeconds(3);
+    await advanceTime(3000);
 
     expect(screen.getByText(/too late to cancel/)).toBeOnTheScreen();
   });

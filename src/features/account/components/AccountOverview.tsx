@@ -22,7 +22,7 @@ function ProfileSummary(): ReactNode {
       <Notice
         tone="warning"
         message="We didn't finish deleting your account."
-        action={{ label: "Finish deleting", onPress: () => router.push("/delete-account") }}
+        action={{ label: "Finish deleting", onPress: () => router.navigate("/delete-account") }}
       />
     );
   }
@@ -57,7 +57,7 @@ export function AccountOverview({ role }: { role: Role }): ReactNode {
                 ? "Orders, menu, takings and settings"
                 : "Take orders and mark dishes sold out"
             }
-            onPress={() => router.push("/staff")}
+            onPress={() => router.navigate("/staff")}
           />
         </ListCard>
       )}
@@ -66,13 +66,13 @@ export function AccountOverview({ role }: { role: Role }): ReactNode {
           icon={MapPin}
           title="Addresses"
           subtitle="Where we deliver to you"
-          onPress={() => router.push("/addresses")}
+          onPress={() => router.navigate("/addresses")}
         />
         <ListRow
           icon={ShieldAlert}
           title="Allergies"
           subtitle={describeAllergies(profile?.allergies)}
-          onPress={() => router.push("/allergies")}
+          onPress={() => router.navigate("/allergies")}
         />
         <NotificationToggleRow />
       </ListCard>

@@ -27,7 +27,7 @@ export function ProfileCard({ profile: { name, email, phone } }: { profile: Prof
     <Pressable
       role="button"
       accessibilityHint="Edits your details"
-      onPress={() => router.push("/profile")}
+      onPress={() => router.navigate("/profile")}
       className="active:opacity-60"
     >
       <Card className="flex-row items-center gap-3">

@@ -45,7 +45,7 @@ export function SessionActions(): ReactNode {
           icon={Trash2}
           color="brand"
           title="Delete account"
-          onPress={() => router.push("/delete-account")}
+          onPress={() => router.navigate("/delete-account")}
         />
       </ListCard>
       {isConfirming && <SignOutSheet onClose={() => setIsConfirming(false)} />}

@@ -12,7 +12,7 @@ export function SignInCard(): ReactNode {
       <Text color="muted">
         Track your food, save your addresses and allergies, and reorder in a few taps.
       </Text>
-      <Button label="Sign in" className="mt-2" onPress={() => router.push("/sign-in")} />
+      <Button label="Sign in" className="mt-2" onPress={() => router.navigate("/sign-in")} />
     </Card>
   );
 }

@@ -1,5 +1,6 @@
-import { useProfileMutation } from "@/features/auth";
-import { setOrderAllergies, useSession } from "@/stores";
+import type { Profile } from "@/domain/accounts";
+import { useProfileMutation, useProfileQuery } from "@/features/auth";
+import { setOrderAllergies } from "@/stores";
 import { Button, Checkbox, ErrorNotice, Sheet, Text } from "@/ui";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
@@ -10,12 +11,12 @@ import { CrossContaminationNotice } from "./CrossContaminationNotice";
 /** Each tap applies to the order at once, so dismissing the sheet cannot lose an allergy. */
 export function AllergySheet({ onClose }: { onClose(): void }): ReactNode {
   const allergies = useDeclaredAllergies();
-  const session = useSession();
+  const { data: profile } = useProfileQuery();
   const profileMutation = useProfileMutation();
   const [savesToProfile, setSavesToProfile] = useState(false);
 
-  function handleProfileSaved(): void {
-    setOrderAllergies(null);
+  function handleProfileSaved(savedProfile: Profile): void {
+    setOrderAllergies(allergies, savedProfile.allergies);
     onClose();
   }
 
@@ -26,10 +27,18 @@ export function AllergySheet({ onClose }: { onClose(): void }): ReactNode {
 
   return (
     <Sheet title="Any allergies?" onClose={onClose}>
-      <Text color="muted">We&apos;ll flag dishes that contain them and tell the kitchen.</Text>
-      <AllergyPicker allergies={allergies} onChange={setOrderAllergies} />
+      <Text color="muted">
+        For this order, we&apos;ll flag dishes that contain them and tell the kitchen.
+      </Text>
+      <AllergyPicker
+        allergies={allergies}
+        onChange={(selectedAllergies) =>
+          setOrderAllergies(selectedAllergies, profile?.allergies ?? [])
+        }
+      />
       <View>
-        {session && (
+        {/* A save replaces the saved allergies, so they must have loaded first. */}
+        {profile && (
           <Checkbox
             label="Save to my profile for future orders"
             isChecked={savesToProfile}

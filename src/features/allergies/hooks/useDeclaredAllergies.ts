@@ -1,12 +1,15 @@
-import type { Allergen } from "@/domain/allergens";
+import { ALLERGENS, type Allergen } from "@/domain/allergens";
 import { useProfileQuery } from "@/features/auth";
 import { useBasketStore } from "@/stores";
 
-const NO_ALLERGIES: Allergen[] = [];
-
-/** Returns the allergies declared for this order or, failing that, those saved to the profile. */
+/** Returns this order's own allergies, and every saved allergy that the customer has not deselected. */
 export function useDeclaredAllergies(): Allergen[] {
   const orderAllergies = useBasketStore((state) => state.allergies);
-  const { data: profile } = useProfileQuery();
-  return orderAllergies ?? profile?.allergies ?? NO_ALLERGIES;
+  const omittedAllergies = useBasketStore((state) => state.omittedAllergies);
+  const savedAllergies = useProfileQuery().data?.allergies;
+  return ALLERGENS.filter(
+    (allergen) =>
+      orderAllergies.includes(allergen) ||
+      (savedAllergies?.includes(allergen) && !omittedAllergies.includes(allergen)),
+  );
 }

@@ -76,7 +76,7 @@ export function EmailStep({ initialEmail, onCodeRequested, children }: Props): R
       <TextButton
         label="How we use your data"
         color="muted"
-        onPress={() => router.push("/privacy")}
+        onPress={() => router.navigate("/privacy")}
       />
     </ScreenBody>
   );

@@ -23,7 +23,7 @@ export function RoleGuard({ requiredRole, signInMessage, children }: Props): Rea
         icon={CircleUserRound}
         title="Sign in to continue"
         message={signInMessage}
-        action={{ label: "Sign in", onPress: () => router.push("/sign-in") }}
+        action={{ label: "Sign in", onPress: () => router.navigate("/sign-in") }}
       />
     );
   }

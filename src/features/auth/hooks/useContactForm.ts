@@ -1,13 +1,18 @@
-import { formatPhoneNumber, profileDetailsSchema, type Profile } from "@/domain/accounts";
+import { formatPhoneNumber, type Profile } from "@/domain/accounts";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, type UseFormReturn } from "react-hook-form";
+import type { z } from "zod";
 
-export type ContactForm = UseFormReturn<Pick<Profile, "name" | "phone">>;
+type Contact = Pick<Profile, "name" | "phone">;
+export type ContactForm = UseFormReturn<Contact>;
 
 /** A refetched profile updates only the fields that the user has not edited. */
-export function useContactForm({ name, phone }: Profile): ContactForm {
+export function useContactForm(
+  { name, phone }: Contact,
+  schema: z.ZodType<Contact, Contact>,
+): ContactForm {
   return useForm({
-    resolver: zodResolver(profileDetailsSchema),
+    resolver: zodResolver(schema),
     values: { name, phone: formatPhoneNumber(phone) },
     resetOptions: { keepDirtyValues: true },
   });

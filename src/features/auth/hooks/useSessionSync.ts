@@ -20,11 +20,13 @@ export function useSessionSync(): void {
     () =>
       authentication.subscribeToSession((session) => {
         const previousState = useSessionStore.getState();
-        if (session === null) queryClient.removeQueries({ predicate: isAccountQuery });
-        useSessionStore.setState({ session, isRestored: true });
-
         const hasAccountChanged =
           previousState.isRestored && previousState.session?.userId !== session?.userId;
+        // Also at sign-in: a save that finishes after sign-out writes its result back to the cache.
+        if (session === null || hasAccountChanged) {
+          queryClient.removeQueries({ predicate: isAccountQuery });
+        }
+        useSessionStore.setState({ session, isRestored: true });
         if (hasAccountChanged) void invalidateCalls(queryClient, ["getDeals"]);
       }),
     [authentication, queryClient],

@@ -4,6 +4,7 @@ import { findCheckoutError } from "@/domain/checkout";
 import { formatShopAddress } from "@/domain/receipts";
 import { formatCount } from "@/domain/text";
 import { DeliveryAddressRow } from "@/features/addresses";
+import { AllergySheet } from "@/features/allergies";
 import {
   DealErrorNotice,
   FulfilmentControl,
@@ -22,6 +23,7 @@ import { useAttemptTaskStore } from "../attempt/attemptTask";
 import { useCheckout } from "../hooks/useCheckout";
 import { CheckoutFooter } from "./CheckoutFooter";
 import { ContactRow, ContactSheet } from "./ContactDetails";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { AllergiesRow, AllergyConflictsCard } from "./OrderAllergies";
 import { OrderTimeRow, OrderTimeSheet } from "./OrderTime";
 import { PaymentMethodPicker } from "./PaymentMethodPicker";
@@ -35,23 +37,25 @@ export function CheckoutForm({ pricedBasket, profile }: Props): ReactNode {
   const { lines, dealCode } = pricedBasket.basket;
   const { now } = pricedBasket.context;
   const isSubmitting = useAttemptTaskStore(({ runningTask }) => runningTask === "submit");
-  const [openSheet, setOpenSheet] = useState<"time" | "contact" | null>(null);
+  const [openSheet, setOpenSheet] = useState<"time" | "contact" | "allergies" | null>(null);
 
   const footer = (
-    <CheckoutFooter
-      totalPence={quote.totalPence}
-      paymentMethod={paymentMethod}
-      checkoutError={findCheckoutError(state, now)}
-      errorActions={{
-        basket: { label: "Edit basket", onPress: () => router.dismissTo("/basket") },
-        address: address
-          ? { label: "Collect instead", onPress: () => setFulfilment("collection") }
-          : { label: "Add", onPress: () => router.push("/address/new") },
-        time: { label: "Choose", onPress: () => setOpenSheet("time") },
-        contact: { label: "Add", onPress: () => setOpenSheet("contact") },
-      }}
-      onPlaceOrder={placeOrder}
-    />
+    <DoubleTapGuard isSheetOpen={openSheet !== null}>
+      <CheckoutFooter
+        totalPence={quote.totalPence}
+        paymentMethod={paymentMethod}
+        checkoutError={findCheckoutError(state, now)}
+        errorActions={{
+          basket: { label: "Edit basket", onPress: () => router.dismissTo("/basket") },
+          address: address
+            ? { label: "Collect instead", onPress: () => setFulfilment("collection") }
+            : { label: "Add", onPress: () => router.navigate("/address/new") },
+          time: { label: "Choose", onPress: () => setOpenSheet("time") },
+          contact: { label: "Add", onPress: () => setOpenSheet("contact") },
+        }}
+        onPlaceOrder={placeOrder}
+      />
+    </DoubleTapGuard>
   );
 
   return (
@@ -73,7 +77,10 @@ export function CheckoutForm({ pricedBasket, profile }: Props): ReactNode {
           )}
           <OrderTimeRow state={state} now={now} onPress={() => setOpenSheet("time")} />
           <ContactRow profile={profile} onPress={() => setOpenSheet("contact")} />
-          <AllergiesRow allergies={allergyConfirmation.allergies} />
+          <AllergiesRow
+            allergies={allergyConfirmation.allergies}
+            onPress={() => setOpenSheet("allergies")}
+          />
         </ListCard>
         <AllergyConflictsCard confirmation={allergyConfirmation} />
         {quote.totalPence > 0 && (
@@ -95,6 +102,7 @@ export function CheckoutForm({ pricedBasket, profile }: Props): ReactNode {
       {openSheet === "time" && (
         <OrderTimeSheet state={state} now={now} onClose={() => setOpenSheet(null)} />
       )}
+      {openSheet === "allergies" && <AllergySheet onClose={() => setOpenSheet(null)} />}
       <ContactSheet
         profile={profile}
         isOpen={openSheet === "contact"}

@@ -4,12 +4,10 @@ import {
   profileDetailsSchema,
   type Profile,
 } from "@/domain/accounts";
-import { ContactFields, useProfileMutation } from "@/features/auth";
+import { ContactFields, useContactForm, useProfileMutation } from "@/features/auth";
 import { Button, ErrorNotice, ListRow, Sheet } from "@/ui";
-import { zodResolver } from "@hookform/resolvers/zod";
 import Phone from "lucide-react-native/icons/phone";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
 
 /** A profile may have no phone number, but an order needs one. */
 const contactSchema = profileDetailsSchema.extend({ phone: phoneNumberSchema });
@@ -38,10 +36,7 @@ type SheetProps = { profile: Profile; isOpen: boolean; onClose(): void };
 /** Stays mounted while closed, so that dismissing the sheet keeps what was typed. */
 export function ContactSheet({ profile, isOpen, onClose }: SheetProps): ReactNode {
   const profileMutation = useProfileMutation();
-  const form = useForm({
-    resolver: zodResolver(contactSchema),
-    values: { name: profile.name, phone: formatPhoneNumber(profile.phone) },
-  });
+  const form = useContactForm(profile, contactSchema);
   const saveContact = form.handleSubmit((contact) =>
     profileMutation.mutate(contact, { onSuccess: onClose }),
   );

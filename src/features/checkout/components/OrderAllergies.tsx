@@ -1,24 +1,27 @@
 import { formatAllergens, type Allergen } from "@/domain/allergens";
-import { AllergySheet, CrossContaminationNotice } from "@/features/allergies";
+import { CrossContaminationNotice } from "@/features/allergies";
+import { useBasketStore } from "@/stores";
 import { Checkbox, Icon, ListRow, Text } from "@/ui";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { AllergyConfirmation } from "../hooks/useAllergyConfirmation";
 
-export function AllergiesRow({ allergies }: { allergies: Allergen[] }): ReactNode {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+type RowProps = { allergies: Allergen[]; onPress(): void };
+
+export function AllergiesRow({ allergies, onPress }: RowProps): ReactNode {
+  const omittedAllergies = useBasketStore((state) => state.omittedAllergies);
   const hasAllergies = allergies.length > 0;
+  const hasOmission = omittedAllergies.length > 0;
+  const hint = hasAllergies ? "We'll tell the kitchen" : "Tell the kitchen before you order";
   return (
-    <>
-      <ListRow
-        icon={ShieldAlert}
-        title={hasAllergies ? `Allergies: ${formatAllergens(allergies)}` : "Any allergies?"}
-        subtitle={hasAllergies ? "We'll tell the kitchen" : "Tell the kitchen before you order"}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && <AllergySheet onClose={() => setIsSheetOpen(false)} />}
-    </>
+    <ListRow
+      icon={ShieldAlert}
+      title={hasAllergies ? `Allergies: ${formatAllergens(allergies)}` : "Any allergies?"}
+      subtitle={hasOmission ? `Left off this order: ${formatAllergens(omittedAllergies)}` : hint}
+      subtitleColor={hasOmission ? "warning" : "muted"}
+      onPress={onPress}
+    />
   );
 }
 

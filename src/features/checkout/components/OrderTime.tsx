@@ -52,6 +52,7 @@ export function OrderTimeRow({ state, now, onPress }: Props & { onPress(): void 
 
 export function OrderTimeSheet({ state, now, onClose }: Props & { onClose(): void }): ReactNode {
   const { settings, fulfilment, fullSlots, scheduledFor } = state;
+  const slots = listSlotOptions(settings, fulfilment, fullSlots, now);
 
   function selectTime(instant: string | null): void {
     setScheduledFor(instant);
@@ -72,8 +73,8 @@ export function OrderTimeSheet({ state, now, onClose }: Props & { onClose(): voi
         <ShopStatusNotice />
       )}
       <SlotPicker
-        slots={listSlotOptions(settings, fulfilment, fullSlots, now)}
-        selectedInstant={scheduledFor}
+        slots={slots}
+        selectedSlot={slots.find(({ instant }) => instant === scheduledFor)}
         onSelect={selectTime}
       />
     </Sheet>

@@ -1,67 +1,102 @@
 import { findNearestSlot, type SlotOption } from "@/domain/checkout";
 import { SLOT_INTERVAL_MINUTES } from "@/domain/schedule";
 import { useServices } from "@/providers";
-import { Button, Chip, ChipGroup, Text } from "@/ui";
-import { clsx } from "clsx";
+import { Chip, ChipGroup, IconButton, Text, useAnnouncement } from "@/ui";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState, type ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
+import { SlotTile } from "./SlotTile";
 
-type TileProps = { slot: SlotOption; isSelected: boolean; onPress(): void };
-
-function SlotTile({ slot: { wallTime, isFull }, isSelected, onPress }: TileProps): ReactNode {
-  const availableColor = isSelected ? "on-primary" : "foreground";
-  return (
-    <View className="min-w-[25%] p-1">
-      <Pressable
-        role="radio"
-        aria-label={isFull ? `${wallTime}, full` : wallTime}
-        aria-checked={isSelected}
-        disabled={isFull}
-        onPress={onPress}
-        className={clsx(
-          "min-h-11 items-center justify-center rounded-field border px-2 active:opacity-70",
-          isSelected ? "border-primary bg-primary" : "border-border",
-          isFull && "bg-fill",
-        )}
-      >
-        <Text
-          variant="smallStrong"
-          color={isFull ? "muted" : availableColor}
-          className={clsx(isFull && "line-through")}
-        >
-          {wallTime}
-        </Text>
-        {isFull && (
-          <Text variant="caption" color="muted">
-            Full
-          </Text>
-        )}
-      </Pressable>
-    </View>
-  );
-}
+const PAGE_SIZE = 16;
 
 type Props = {
   slots: SlotOption[];
-  selectedInstant: string | null;
+  selectedSlot: SlotOption | undefined;
   onSelect(instant: string): void;
 };
 
-export function SlotPicker({ slots, selectedInstant, onSelect }: Props): ReactNode {
-  const { TimePicker } = useServices().dateTimePickers;
-  const selectedSlot = slots.find(({ instant }) => instant === selectedInstant);
-  const [chosenDayLabel, setChosenDayLabel] = useState(selectedSlot?.dayLabel);
-  const [targetTime, setTargetTime] = useState<string | null>(null);
+/** Returns 0 when `slot` is not in `slots`. */
+function findPageIndex(slots: SlotOption[], slot: SlotOption | undefined): number {
+  const slotIndex = slots.findIndex(({ instant }) => instant === slot?.instant);
+  return Math.max(0, Math.floor(slotIndex / PAGE_SIZE));
+}
 
+/** The last page overlaps the one before, so that the sheet keeps its height. */
+function getPage(slots: SlotOption[], pageIndex: number): SlotOption[] {
+  return slots.slice(0, (pageIndex + 1) * PAGE_SIZE).slice(-PAGE_SIZE);
+}
+
+/** One day's `slots`, a page at a time. */
+function SlotGrid({ slots, selectedSlot, onSelect }: Props): ReactNode {
+  const { TimePicker } = useServices().dateTimePickers;
+  const [pageIndex, setPageIndex] = useState(findPageIndex(slots, selectedSlot));
+  const [targetTime, setTargetTime] = useState<string | null>(null);
+  const nearestSlot = targetTime === null ? undefined : findNearestSlot(slots, targetTime);
+  useAnnouncement(nearestSlot && `The nearest time is ${nearestSlot.wallTime}.`);
+
+  // The iOS picker reports every turn of its wheel, so it shows a slot and does not select it.
+  function jumpToTime(wallTime: string): void {
+    setTargetTime(wallTime);
+    setPageIndex(findPageIndex(slots, findNearestSlot(slots, wallTime)));
+  }
+
+  function showPage(index: number): void {
+    setTargetTime(null);
+    setPageIndex(index);
+  }
+
+  const pageSlots = getPage(slots, pageIndex);
+  const [firstSlot] = pageSlots;
+  if (!firstSlot) return <Text color="muted">We have no times to offer in the next two days.</Text>;
+  return (
+    <>
+      <View role="radiogroup" aria-label="Time" className="-m-1 flex-row flex-wrap">
+        {pageSlots.map((slot) => (
+          <SlotTile
+            key={slot.instant}
+            slot={slot}
+            isSelected={slot === selectedSlot}
+            isHighlighted={slot === nearestSlot}
+            onPress={() => onSelect(slot.instant)}
+          />
+        ))}
+      </View>
+      <View className="flex-row items-center gap-3">
+        <Text variant="small" color="muted" className="shrink">
+          Jump to
+        </Text>
+        <TimePicker
+          label="Jump to a time"
+          value={targetTime ?? firstSlot.wallTime}
+          minuteInterval={SLOT_INTERVAL_MINUTES}
+          onChange={jumpToTime}
+        />
+        <View className="-mr-1 ml-auto flex-row">
+          <IconButton
+            icon={ChevronLeft}
+            size="compact"
+            label="Earlier times"
+            disabled={firstSlot === slots[0]}
+            onPress={() => showPage(pageIndex - 1)}
+          />
+          <IconButton
+            icon={ChevronRight}
+            size="compact"
+            label="Later times"
+            disabled={pageSlots.at(-1) === slots.at(-1)}
+            onPress={() => showPage(pageIndex + 1)}
+          />
+        </View>
+      </View>
+    </>
+  );
+}
+
+export function SlotPicker({ slots, selectedSlot, onSelect }: Props): ReactNode {
+  const [chosenDayLabel, setChosenDayLabel] = useState(selectedSlot?.dayLabel);
   const dayLabels = [...new Set(slots.map((slot) => slot.dayLabel))];
   const dayLabel = dayLabels.find((label) => label === chosenDayLabel) ?? dayLabels[0];
-  const daySlots = slots.filter((slot) => slot.dayLabel === dayLabel);
-  const [firstSlot] = daySlots;
-  if (!firstSlot) return <Text color="muted">We have no times to offer in the next two days.</Text>;
-
-  // The iOS picker reports every turn of its wheel, so its time needs a separate confirmation.
-  const nearestSlot = targetTime === null ? undefined : findNearestSlot(daySlots, targetTime);
-  const highlightedSlot = nearestSlot ?? selectedSlot;
   return (
     <View className="gap-3">
       <ChipGroup label="Day">
@@ -75,34 +110,12 @@ export function SlotPicker({ slots, selectedInstant, onSelect }: Props): ReactNo
           />
         ))}
       </ChipGroup>
-      <View className="flex-row items-center gap-3">
-        <Text color="muted" className="flex-1">
-          Jump to a time
-        </Text>
-        <TimePicker
-          label="Jump to a time"
-          value={targetTime ?? (selectedSlot ?? firstSlot).wallTime}
-          minuteInterval={SLOT_INTERVAL_MINUTES}
-          onChange={setTargetTime}
-        />
-      </View>
-      {nearestSlot && (
-        <Button
-          label={`Choose ${nearestSlot.wallTime}`}
-          detail={nearestSlot.wallTime === targetTime ? undefined : "Nearest time"}
-          onPress={() => onSelect(nearestSlot.instant)}
-        />
-      )}
-      <View role="radiogroup" aria-label="Time" className="-m-1 flex-row flex-wrap">
-        {daySlots.map((slot) => (
-          <SlotTile
-            key={slot.instant}
-            slot={slot}
-            isSelected={slot === highlightedSlot && !slot.isFull}
-            onPress={() => onSelect(slot.instant)}
-          />
-        ))}
-      </View>
+      <SlotGrid
+        key={dayLabel}
+        slots={slots.filter((slot) => slot.dayLabel === dayLabel)}
+        selectedSlot={selectedSlot}
+        onSelect={onSelect}
+      />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { Order } from "@/domain/orders";
 import { useNotificationPrompt } from "@/features/notifications";
 import { useServerClock } from "@/features/shop";
 import { invalidateCalls, useServices } from "@/providers";
-import { clearBasket, replaceBasketLines, useBasketStore, useSession } from "@/stores";
+import { clearBasket, replaceBasketLines, setDealCode, useBasketStore, useSession } from "@/stores";
 import { playSuccessHaptic } from "@/ui";
 import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
@@ -11,13 +11,17 @@ import type { AttemptContext } from "../attempt/orderAttemptFlow";
 import type { OrderAttempt } from "../attempt/orderAttemptStore";
 import { setScheduledFor } from "../useCheckoutStore";
 
-/** Keeps any line that was added after the order was sent. */
+/** Keeps any line that was added after the order was sent, and with it the declared allergies. */
 function clearOrderedLines(orderedLineIds: string[]): void {
   const laterLines = useBasketStore
     .getState()
     .lines.filter(({ id }) => !orderedLineIds.includes(id));
-  clearBasket();
-  replaceBasketLines(laterLines);
+  if (laterLines.length === 0) {
+    clearBasket();
+  } else {
+    replaceBasketLines(laterLines);
+    setDealCode(null);
+  }
 }
 
 /** Returns null while signed out. */

@@ -15,7 +15,7 @@ export function ActiveOrderCard({ order }: { order: Order }): ReactNode {
   return (
     <Pressable
       role="button"
-      onPress={() => router.push(`/order/${order.id}`)}
+      onPress={() => router.navigate(`/order/${order.id}`)}
       className="gap-3 rounded-card bg-brand-solid p-4 active:opacity-80"
     >
       <View className="flex-row items-center gap-3">

@@ -18,7 +18,7 @@ export function PastOrderCard({ order }: { order: Order }): ReactNode {
     <Card className="gap-3">
       <Pressable
         role="button"
-        onPress={() => router.push(`/order/${order.id}`)}
+        onPress={() => router.navigate(`/order/${order.id}`)}
         className="flex-row gap-3 active:opacity-60"
       >
         <OrderPhoto lines={order.lines} />

@@ -37,7 +37,7 @@ export function ReorderButton({ order, ...buttonProps }: Props): ReactNode {
       {isConfirming && (
         <ConfirmationSheet
           title="Replace your basket?"
-          message={`The dishes from order ${order.number} will replace the ${formatCount(basketItemCount, "item")} in your basket.`}
+          message={`Your basket already has ${formatCount(basketItemCount, "item")}. Reordering starts a new basket.`}
           confirmLabel="Replace basket"
           cancelLabel="Keep my basket"
           onConfirm={() => {

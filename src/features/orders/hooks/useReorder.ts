@@ -1,9 +1,7 @@
 import type { Order } from "@/domain/orders";
 import { convertToBasketLine, planReorder, type ReorderPlan } from "@/domain/reorder";
-import { useDeclaredAllergies } from "@/features/allergies";
 import { useMenuQuery } from "@/features/menu";
-import { useIsDeliveryOffered } from "@/features/shop";
-import { replaceBasketLines, setFulfilment, setOrderAllergies } from "@/stores";
+import { addOrderAllergies, replaceBasketLines, setFulfilment } from "@/stores";
 import { playTapHaptic } from "@/ui";
 import { randomUUID } from "expo-crypto";
 import { router } from "expo-router";
@@ -17,9 +15,6 @@ export function useReorderPlan(order: Order): ReorderPlan | null {
 
 /** Returns a function that replaces the basket with a plan for `order`, and opens the basket. */
 export function useReorder(order: Order): (plan: ReorderPlan) => void {
-  const declaredAllergies = useDeclaredAllergies();
-  const isDeliveryOffered = useIsDeliveryOffered();
-
   return ({ lines, skippedLines }) => {
     const basketLines = lines.map((line) => ({
       ...convertToBasketLine(line),
@@ -27,12 +22,9 @@ export function useReorder(order: Order): (plan: ReorderPlan) => void {
       name: line.nameSnapshot,
     }));
     replaceBasketLines(basketLines);
-    setFulfilment(isDeliveryOffered ? order.fulfilment : "collection");
+    setFulfilment(order.fulfilment);
     // Otherwise the kitchen would not hear of an allergy that was declared only on the past order.
-    const extraAllergies = order.allergies.filter(
-      (allergen) => !declaredAllergies.includes(allergen),
-    );
-    if (extraAllergies.length > 0) setOrderAllergies([...declaredAllergies, ...extraAllergies]);
+    addOrderAllergies(order.allergies);
 
     useSkippedLinesStore.setState({ skippedLines, addedLineIds: basketLines.map(({ id }) => id) });
     playTapHaptic();
