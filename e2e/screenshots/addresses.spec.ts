@@ -43,7 +43,7 @@ test("editor failures", async ({ page, context, backend }) => {
 
   await context.setOffline(true);
   await getPostcodeField(page).fill("LW1 2AB");
-  await captureWithText(page, "Try again", "editor-offline");
+  await captureWithText(page, "We can't check postcodes", "editor-offline");
 
   await page.getByRole("button", { name: "About this map" }).click();
   await captureWithText(page, "are invented", "map-attribution");

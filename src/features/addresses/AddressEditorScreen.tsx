@@ -1,6 +1,6 @@
 import type { Address } from "@/domain/delivery";
 import { useIsDeliveryOffered } from "@/features/shop";
-import { ConnectivityBanner, EmptyState, Screen, Skeleton, SkeletonBlock, StackHeader } from "@/ui";
+import { EmptyState, Screen, Skeleton, SkeletonBlock, StackHeader } from "@/ui";
 import { randomUUID } from "expo-crypto";
 import { router, useLocalSearchParams } from "expo-router";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
@@ -55,7 +55,6 @@ export function AddressEditorScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title={isNew ? "New address" : "Edit address"} fallbackHref="/addresses" />
-      <ConnectivityBanner message="We can't check postcodes." className="mx-4 mb-2" />
       <AddressesLoader skeleton={<EditorSkeleton />}>
         {(addresses) => {
           if (!isDeliveryOffered) return <CollectionOnlyState />;

@@ -19,7 +19,7 @@ import { CollectionOnlyState } from "./components/CollectionOnlyState";
 import { useAddressesQuery } from "./hooks/useAddresses";
 
 function openNewAddress(): void {
-  router.push("/address/new");
+  router.navigate("/address/new");
 }
 
 function AddressList({ addresses }: { addresses: Address[] }): ReactNode {
@@ -43,6 +43,7 @@ function AddressList({ addresses }: { addresses: Address[] }): ReactNode {
   );
   return (
     <ScreenBody footer={footer} onRefresh={refetch}>
+      <ConnectivityBanner message="Changes need a connection." />
       {!isDeliveryOffered && <Notice message="We're taking collection orders only for now." />}
       {addresses.map((address) => (
         <AddressCard key={address.id} address={address} />
@@ -55,7 +56,6 @@ export function SavedAddressesScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title="Saved addresses" fallbackHref="/account" />
-      <ConnectivityBanner message="Reconnect to make changes." className="mx-4 mb-2" />
       <AddressesLoader skeleton={<CardListSkeleton />}>
         {(addresses) => <AddressList addresses={addresses} />}
       </AddressesLoader>

@@ -7,6 +7,8 @@ import {
 } from "@/domain/delivery";
 import type { ShopSettings } from "@/domain/settings";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 /** Returns "1.2 km away", or null while the shop has no coordinates. */
 export function describeDistance(destination: Coordinates, settings: ShopSettings): string | null {
   const shop = getShopCoordinates(settings);
@@ -17,5 +19,7 @@ export function describeDistance(destination: Coordinates, settings: ShopSetting
 export function describeAddress(address: Address, settings: ShopSettings): string {
   const streetAddress = `${address.line1}, ${address.postcode}`;
   const distance = describeDistance(address, settings);
-  return distance ? `${streetAddress} · ${distance}` : streetAddress;
+  return distance
+    ? `${streetAddress} · ${distance.replaceAll(" ", NO_BREAK_SPACE)}`
+    : streetAddress;
 }

@@ -1,7 +1,7 @@
 import { ApiError } from "@/domain/api";
 import { OUT_OF_ZONE_MESSAGE } from "@/domain/delivery";
 import { useBasketStore } from "@/stores";
-import { act, fireEvent, screen, userEvent, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { demoPostcodeArea } from "../../../dev/demo-town/postcodeArea";
 import { buildSettings } from "../../../dev/testing/builders";
@@ -10,6 +10,7 @@ import { createFakeGeolocation } from "../../../dev/testing/fakes/geolocation";
 import { createFakeMaps } from "../../../dev/testing/fakes/maps";
 import { createFakeNetworkMonitor } from "../../../dev/testing/fakes/networkMonitor";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { fillField, pressControl } from "../../../dev/testing/screenActions";
 import { geocodePostcode } from "../../../functions/src/geocoding/locateAddress";
 
 const geocodingHandlers = {
@@ -32,14 +33,6 @@ function renderList(addresses, handlers = {}) {
   });
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
-
-async function fillField(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
-
 describe("Address Editor", () => {
   test("gives the distance of a postcode in the zone", async () => {
     await renderEditor();
@@ -54,7 +47,7 @@ describe("Address Editor", () => {
     await fillField("Postcode", "LW4 2ZZ");
     await screen.findByText(OUT_OF_ZONE_MESSAGE);
 
-    await pressButton("Switch to Collection");
+    await pressControl("Switch to Collection");
 
     expect(useBasketStore.getState().fulfilment).toBe("collection");
   });
@@ -63,6 +56,7 @@ describe("Address Editor", () => {
     await renderEditor();
 
     await fillField("Postcode", "LW1");
+    fireEvent(screen.getByLabelText("Postcode"), "blur");
 
     expect(await screen.findByText(/^Enter a full postcode/)).toBeVisible();
   });
@@ -72,10 +66,10 @@ describe("Address Editor", () => {
     await renderEditor({ handlers: { saveAddress } });
     await fillField("Postcode", "LW1 2AB");
     await fillField("House number and street", "14 Mill Lane");
-    await pressButton("Save address");
+    await pressControl("Save address");
     await screen.findByText("Save failed.");
 
-    await pressButton("Save address");
+    await pressControl("Save address");
 
     expect(saveAddress).toHaveBeenNthCalledWith(2, saveAddress.mock.calls[0][0]);
   });
@@ -101,7 +95,7 @@ describe("Use my location", () => {
   test("is hidden as soon as the prompt is refused", async () => {
     await renderWithGeolocation({ requestPermission: async () => false });
 
-    await pressButton("Use my location");
+    await pressControl("Use my location");
 
     await screen.findByText(/Type your postcode instead/);
     expect(screen.queryByRole("button", { name: "Use my location" })).toBeNull();
@@ -117,7 +111,7 @@ describe("Use my location", () => {
   test("explains a missing position", async () => {
     await renderWithGeolocation({ getPosition: async () => null });
 
-    await pressButton("Use my location");
+    await pressControl("Use my location");
 
     expect(await screen.findByText(/^We couldn't find your location/)).toBeVisible();
   });
@@ -127,7 +121,7 @@ describe("Use my location", () => {
     await renderWithGeolocation({
       getPosition: () => new Promise((resolve) => (resolvePosition = resolve)),
     });
-    await pressButton("Use my location");
+    await pressControl("Use my location");
     await fillField("Postcode", "LW4 2ZZ");
 
     await act(async () => resolvePosition({ lat: 52.5, lng: -1 }));
@@ -190,8 +184,8 @@ describe("Saved addresses", () => {
     const deleteAddress = jest.fn(() => ({}));
     await renderList([address], { deleteAddress });
 
-    await pressButton("Delete Home");
-    await pressButton("Delete address");
+    await pressControl("Delete Home");
+    await pressControl("Delete address");
 
     await screen.findByText("Address deleted");
     expect(deleteAddress.mock.calls).toEqual([[{ id: address.id }]]);

@@ -12,6 +12,7 @@ import { buildDemoLine } from "../../../dev/testing/demoOrders";
 import { createFakeNetworkMonitor } from "../../../dev/testing/fakes/networkMonitor";
 import { buildBasket } from "../../../dev/testing/pricingBuilders";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { fillField, pressControl } from "../../../dev/testing/screenActions";
 
 const expiredDeal = buildDeal({ code: "SUMMER", validTo: "2026-09-01T00:00:00.000Z" });
 const redeemedDeal = buildDeal({ code: "ONCE", onePerCustomer: true });
@@ -35,9 +36,9 @@ async function renderBasket(
 }
 
 async function enterDealCode(code: string) {
-  fireEvent.press(screen.getByText("Add a deal code"));
-  fireEvent.changeText(await screen.findByLabelText("Deal code"), code);
-  fireEvent.press(screen.getByText("Apply"));
+  await pressControl("Add a deal code");
+  await fillField("Deal code", code);
+  await pressControl("Apply");
 }
 
 test("leads from an empty basket to the menu", async () => {

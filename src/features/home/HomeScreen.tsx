@@ -1,4 +1,4 @@
-import { BasketBar, BasketBarSpacer, MenuContent, SavedMenuBanner } from "@/features/menu";
+import { BasketBar, BasketBarSpacer, SavedMenuBanner } from "@/features/menu";
 import { ActiveOrderCards, ReorderCard } from "@/features/orders";
 import { Screen, ScreenBody } from "@/ui";
 import { useQueryClient } from "@tanstack/react-query";
@@ -22,7 +22,7 @@ export function HomeScreen(): ReactNode {
           <ReorderCard />
           <DealCarousel />
           <View className="-mx-4">
-            <MenuContent>{(menu) => <MenuHighlights menu={menu} />}</MenuContent>
+            <MenuHighlights />
           </View>
         </View>
         <BasketBarSpacer />

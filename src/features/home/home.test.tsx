@@ -1,9 +1,10 @@
 import { useBasketStore } from "@/stores";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { DEMO_CATEGORIES } from "../../../dev/seed/demoShop";
 import { buildDeal, buildSettings } from "../../../dev/testing/builders";
 import { findDemoMenuItem } from "../../../dev/testing/demoOrders";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { pressControl } from "../../../dev/testing/screenActions";
 
 test("shows the delivery fee and minimum", async () => {
   await renderApp("/");
@@ -34,7 +35,7 @@ test("Apply puts a deal's code in the basket", async () => {
     handlers: { getDeals: () => ({ deals: [buildDeal()], redeemedDealIds: [] }) },
   });
 
-  fireEvent.press(await screen.findByRole("checkbox", { name: "Apply LANTERN10" }));
+  await pressControl("Apply LANTERN10", "checkbox");
 
   expect(useBasketStore.getState().dealCode).toBe("LANTERN10");
 });

@@ -59,7 +59,7 @@ export function AddressCard({ address }: { address: Address }): ReactNode {
           icon={Pencil}
           size="compact"
           label={`Edit ${label}`}
-          onPress={() => router.push(`/address/${id}`)}
+          onPress={() => router.navigate(`/address/${id}`)}
         />
         <IconButton
           icon={Trash}

@@ -20,7 +20,7 @@ export function AddressPickerSheet({ addresses, selectedId, onClose }: Props): R
 
   function openScreen(href: Href): void {
     onClose();
-    router.push(href);
+    router.navigate(href);
   }
 
   return (

@@ -43,7 +43,7 @@ export function DeliveryAddressRow(): ReactNode {
         icon={MapPin}
         title="Add a delivery address"
         subtitle="We'll check that we deliver to you"
-        onPress={() => router.push("/address/new")}
+        onPress={() => router.navigate("/address/new")}
       />
     );
   }

@@ -5,8 +5,17 @@ import {
   type GeocodeResult,
 } from "@/domain/delivery";
 import { CallShopButton, FULFILMENT_DISPLAY, useShopSettings } from "@/features/shop";
+import { useConnectivity } from "@/providers";
 import { setFulfilment } from "@/stores";
-import { Button, ErrorNotice, navigateBack, Notice, showToast, useAnnouncement } from "@/ui";
+import {
+  Button,
+  ConnectivityBanner,
+  ErrorNotice,
+  navigateBack,
+  Notice,
+  showToast,
+  useAnnouncement,
+} from "@/ui";
 import type { UseQueryResult } from "@tanstack/react-query";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import MapPin from "lucide-react-native/icons/map-pin";
@@ -35,9 +44,11 @@ export function DeliveryAvailability({
 }): ReactNode {
   const { data: result, error, isFetching, refetch } = query;
   const settings = useShopSettings();
+  const isOffline = useConnectivity() === "offline";
   useAnnouncement(result && MESSAGES[result.status]);
 
   if (!result) {
+    if (isOffline) return <ConnectivityBanner message="We can't check postcodes." />;
     if (isFetching) return <Notice icon={MapPin} message="Checking that postcode…" />;
     if (error)
       return <ErrorNotice error={error} action={{ label: "Try again", onPress: refetch }} />;

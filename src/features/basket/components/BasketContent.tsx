@@ -33,7 +33,7 @@ export function BasketContent({ pricedBasket, onRefresh }: Props): ReactNode {
       <BasketLines lines={basket.lines} menuIndex={context.menuIndex} />
       <Animated.View layout={LAYOUT_TRANSITION}>
         <View className="gap-3.5">
-          <View className="-mb-2 -mt-4 items-start">
+          <View className="-mb-2 -mt-2.5 items-start">
             <TextButton label="+ Add more dishes" onPress={() => router.dismissTo("/menu")} />
           </View>
           {basket.fulfilment === "delivery" && (

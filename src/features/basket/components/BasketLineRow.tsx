@@ -35,6 +35,9 @@ function LineDetails({ orderLine }: { orderLine: OrderLine }): ReactNode {
         <Text variant="small" color="muted" numberOfLines={3}>{`“${orderLine.note}”`}</Text>
       )}
       <Text variant="bodyStrong">{formatPence(calculateLineTotalPence(orderLine))}</Text>
+      <View className="flex-row">
+        <AllergyBadge summary={orderLine.allergens} />
+      </View>
     </>
   );
 }
@@ -50,7 +53,10 @@ export function BasketLineRow({ line, menuIndex }: Props): ReactNode {
   const isStacked = width / fontScale < MIN_INLINE_WIDTH;
 
   function openEditor(): void {
-    router.push({ pathname: "/item/[itemId]", params: { itemId: line.itemId, lineId: line.id } });
+    router.navigate({
+      pathname: "/item/[itemId]",
+      params: { itemId: line.itemId, lineId: line.id },
+    });
   }
 
   function changeQuantity(quantity: number): void {
@@ -102,9 +108,6 @@ export function BasketLineRow({ line, menuIndex }: Props): ReactNode {
           </View>
         </Pressable>
         {!isStacked && quantityControl}
-      </View>
-      <View className="flex-row pl-[76px]">
-        {orderLine && <AllergyBadge summary={orderLine.allergens} />}
       </View>
       {isStacked && <View className="items-end">{quantityControl}</View>}
     </View>

@@ -27,7 +27,7 @@ export function BasketLines({ lines, menuIndex }: Props): ReactNode {
   // A removal starts one transition for every row below it, which is too slow in a long list.
   const isAnimated = lines.length <= VIEWPORT_ROW_COUNT;
   return (
-    <View role="list" aria-label="Dishes in your basket" className="gap-2">
+    <View role="list" aria-label="Dishes in your basket" className="gap-3.5">
       {lines.slice(0, maxRowCount).map((line) => (
         <AnimatedRow key={line.id} line={line} menuIndex={menuIndex} isAnimated={isAnimated} />
       ))}

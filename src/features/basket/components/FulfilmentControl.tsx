@@ -1,6 +1,6 @@
 import { fulfilmentSchema, type Fulfilment } from "@/domain/fields";
 import { FULFILMENT_DISPLAY, useIsDeliveryOffered } from "@/features/shop";
-import { setFulfilment } from "@/stores";
+import { setFulfilment, useBasketStore } from "@/stores";
 import { Notice, SegmentedControl } from "@/ui";
 import type { ReactNode } from "react";
 
@@ -8,12 +8,14 @@ const SEGMENTS = fulfilmentSchema.options.map((value) => ({ value, ...FULFILMENT
 
 export function FulfilmentControl({ fulfilment }: { fulfilment: Fulfilment }): ReactNode {
   const isDeliveryOffered = useIsDeliveryOffered();
+  const wasDeliveryChosen = useBasketStore((state) => state.fulfilment === "delivery");
   if (!isDeliveryOffered) {
     return (
       <Notice
+        tone={wasDeliveryChosen ? "warning" : "neutral"}
         icon={FULFILMENT_DISPLAY.collection.icon}
         title="Collection only."
-        message="We're not delivering at the moment."
+        message="No deliveries just now."
       />
     );
   }

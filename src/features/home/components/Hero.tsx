@@ -1,11 +1,14 @@
 import { Logo, Scrim, Text } from "@/ui";
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+const WINDOW_HEIGHT_FRACTION = 0.345;
 
 export function Hero(): ReactNode {
+  const minHeight = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
   return (
-    <View className="min-h-[292px] justify-end bg-scrim">
+    <View style={{ minHeight }} className="justify-end bg-scrim">
       <Image
         source={require("../../../../assets/hero.webp")}
         accessibilityLabel=""

@@ -1,14 +1,15 @@
 import { isItemOrderable, type MenuItem } from "@/domain/menu";
-import { CategoryChips, type Menu } from "@/features/menu";
+import { CategoryChips, MenuContent, useMenuQuery, type Menu } from "@/features/menu";
 import { useApiQuery } from "@/providers";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { HighlightsSkeleton } from "./HighlightsSkeleton";
 import { MenuItemCarousel } from "./MenuItemCarousel";
 
 const POPULAR_ITEMS_STALE_TIME_MS = 60 * 60_000;
 
-export function MenuHighlights({ menu: { categories, menuIndex } }: { menu: Menu }): ReactNode {
+function Highlights({ menu: { categories, menuIndex } }: { menu: Menu }): ReactNode {
   const { data } = useApiQuery("getPopularItems", {}, { staleTime: POPULAR_ITEMS_STALE_TIME_MS });
   const isOrderable = (menuItem: MenuItem): boolean => isItemOrderable(menuItem, menuIndex);
   const popularItems = (data?.itemIds ?? [])
@@ -35,4 +36,10 @@ export function MenuHighlights({ menu: { categories, menuIndex } }: { menu: Menu
       <MenuItemCarousel title="Made for sharing" menuItems={platters} menuIndex={menuIndex} />
     </View>
   );
+}
+
+export function MenuHighlights(): ReactNode {
+  const { data: menu, isFetched } = useMenuQuery();
+  if (!menu && !isFetched) return <HighlightsSkeleton />;
+  return <MenuContent>{(loadedMenu) => <Highlights menu={loadedMenu} />}</MenuContent>;
 }

@@ -30,7 +30,7 @@ export function MenuItemCarousel({ title, menuItems, menuIndex }: Props): ReactN
           <Pressable
             key={menuItem.id}
             role="button"
-            onPress={() => router.push(`/item/${menuItem.id}`)}
+            onPress={() => router.navigate(`/item/${menuItem.id}`)}
             className="w-36 items-start active:opacity-70"
           >
             <MenuItemPhoto

@@ -80,11 +80,13 @@ export function ItemForm({ menuItem, menuIndex, editedLine }: Props): ReactNode 
 
   return (
     <ScreenBody isEdgeToEdge footer={footer}>
-      <MenuItemPhoto
-        photoUrl={menuItem.photoUrl}
-        size="large"
-        className={clsx("w-full", menuItem.photoUrl ? "aspect-[10/7] max-h-96" : "h-48")}
-      />
+      <View className="max-h-96 justify-center overflow-hidden">
+        <MenuItemPhoto
+          photoUrl={menuItem.photoUrl}
+          size="large"
+          className={clsx("w-full", menuItem.photoUrl ? "aspect-[10/7]" : "h-48")}
+        />
+      </View>
       <View className="gap-5 px-4">
         <View className="gap-2">
           <Text
