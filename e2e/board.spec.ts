@@ -1,17 +1,15 @@
+import { getAuthEmulatorUrl, LOOPBACK_HOST } from "../dev/environment";
 import { buildCardFields, buildOrderInStatus } from "../dev/testing/boardOrders";
 import { buildOrderRequest } from "../dev/testing/demoOrders";
 import { placeTestOrder } from "../dev/testing/orderSetup";
 import { expect, test } from "./support";
+import { pressButtons } from "./support/actions";
 import { getOrderCard, openBoard, openOrderDetail, selectColumn } from "./support/board";
 import {
   getCheckoutButton,
   getPlaceOrderButton,
   presetReturningCustomer,
 } from "./support/checkout";
-
-function clickButton(page, name) {
-  return page.getByRole("button", { name }).click();
-}
 
 test("acceptance 8: a cash collection goes from the menu to completed, then paid", async ({
   page,
@@ -21,8 +19,7 @@ test("acceptance 8: a cash collection goes from the menu to completed, then paid
   const customer = await presetReturningCustomer(page, backend, "cash");
   await openBoard(staffPage, backend);
   await page.goto("/menu");
-  await clickButton(page, /^Add Spring Rolls/);
-  await clickButton(page, /^View basket/);
+  await pressButtons(page, /^Add Spring Rolls/, /^View basket/);
   await page.getByRole("radio", { name: "Collection" }).click();
   await getCheckoutButton(page).click();
   await getPlaceOrderButton(page).click();
@@ -32,16 +29,15 @@ test("acceptance 8: a cash collection goes from the menu to completed, then paid
   const [order] = await customer.api.call("listActiveOrders", {});
   const fetchOrder = () => customer.api.call("getOrder", { orderId: order.id });
 
-  await clickButton(staffPage, /^Accept · ready in 20 min/);
+  await pressButtons(staffPage, /^Accept · ready in 20 min/);
   await selectColumn(staffPage, "Accepted");
-  await clickButton(staffPage, /^Start preparing/);
-  await clickButton(staffPage, /^Mark ready/);
+  await pressButtons(staffPage, /^Start preparing/, /^Mark ready/);
   await selectColumn(staffPage, "Ready");
   await openOrderDetail(staffPage, order.number);
-  await clickButton(staffPage, "Collected, not paid yet");
+  await pressButtons(staffPage, /^Collected, not paid yet/);
   await expect(staffPage.getByRole("heading", { name: "Collected" })).toBeVisible();
   expect(await fetchOrder()).toMatchObject({ status: "completed", paymentStatus: "cash_due" });
-  await clickButton(staffPage, /^Back$/);
+  await pressButtons(staffPage, "Back");
   await getOrderCard(staffPage, order.number)
     .getByRole("button", { name: /^Mark cash paid/ })
     .click();
@@ -63,20 +59,34 @@ test("staff acknowledge an allergy, accept the card order and print its ticket",
   });
   await openBoard(page, backend);
 
-  await clickButton(page, /^Review allergy/);
+  await pressButtons(page, /^Review allergy/);
   await page.getByRole("checkbox", { name: "told the kitchen" }).click();
   await page.getByRole("radio", { name: "30 min" }).click();
-  await clickButton(page, "Accept order");
+  await pressButtons(page, "Accept order");
   await selectColumn(page, "Accepted");
-  await clickButton(page, /Har Gau/);
+  await pressButtons(page, /Har Gau/);
   const [ticketPage] = await Promise.all([
     page.waitForEvent("popup"),
-    clickButton(page, "Print kitchen ticket"),
+    pressButtons(page, "Print kitchen ticket"),
   ]);
 
   await expect(ticketPage.locator("body")).toContainText(
     /ALLERGY: CRUSTACEANS.*3 × Har Gau.*Contains crustaceans.*Paid: £18.60/s,
   );
+});
+
+test("a cancellation after acceptance refunds the card in full", async ({ page, backend }) => {
+  const order = buildOrderInStatus("preparing", buildCardFields("paid"));
+  await openBoard(page, backend, { orders: [order], path: `/staff/order/${order.id}` });
+
+  await pressButtons(page, "Cancel order");
+  await page.getByRole("radio", { name: "A dish has sold out" }).click();
+  await pressButtons(page, "Cancel and refund £8.50");
+
+  await expect(page.getByText("Order 142 cancelled")).toBeVisible();
+  expect(await backend.paymentGateway.readLedgerEntry(order.paymentRef)).toMatchObject({
+    refunds: [{ amountPence: 850 }],
+  });
 });
 
 test("a refused capture takes the order off the board with an alert", async ({ page, backend }) => {
@@ -89,7 +99,7 @@ test("a refused capture takes the order off the board with an alert", async ({ p
   await api.call("confirmPayment", { orderId: order.id });
   await openBoard(page, backend);
 
-  await clickButton(page, /^Accept/);
+  await pressButtons(page, /^Accept/);
 
   await expect(page.getByRole("alert")).toContainText("The card payment failed.");
   await expect(page.getByText("No new orders")).toBeVisible();
@@ -112,18 +122,31 @@ test("the board warns of a lost connection, then catches up by itself", async ({
   await expect(page.getByText("Not receiving orders")).toBeHidden();
 });
 
+test("an offline start with an expired ID token stays in staff mode", async ({ page, backend }) => {
+  const twoHoursMs = 2 * 60 * 60 * 1000;
+  await openBoard(page, backend);
+  await expect(page.getByText("No new orders")).toBeVisible();
+
+  await page.clock.setSystemTime(Date.now() + twoHoursMs);
+  await page.route(`${getAuthEmulatorUrl(LOOPBACK_HOST)}/**`, (route) => route.abort());
+  await page.route(`${backend.functionsUrl}/**`, (route) => route.abort());
+  await page.reload();
+
+  await expect(page.getByText("Not receiving orders")).toBeVisible();
+});
+
 test("a pause refuses ASAP orders until staff resume", async ({ page, backend }) => {
   const customer = await backend.createUser("customer");
   await openBoard(page, backend);
 
-  await clickButton(page, "Pause");
+  await pressButtons(page, "Pause");
   await page.getByRole("radio", { name: "40 minutes" }).click();
-  await clickButton(page, "Pause orders");
+  await pressButtons(page, "Pause orders");
   await expect(page.getByText(/Paused until 19:4/)).toBeVisible();
   await expect(placeTestOrder(backend, customer)).rejects.toMatchObject({
     errorCode: "shop_closed",
   });
-  await clickButton(page, /^Resume$/);
+  await pressButtons(page, "Resume");
 
   await expect(page.getByText("Live", { exact: true })).toBeVisible();
   expect(await placeTestOrder(backend, customer)).toMatchObject({ status: "placed" });
@@ -138,12 +161,11 @@ test("a manager finds an old order by its number and refunds part of it", async 
   );
   await openBoard(page, backend, { orders, role: "manager" });
 
-  await clickButton(page, "Order history");
+  await pressButtons(page, "Order history");
   await page.getByLabel("Search by order number").fill("101");
-  await clickButton(page, /^101/);
-  await clickButton(page, "Give a refund");
+  await pressButtons(page, /^101/, "Give a refund");
   await page.getByLabel("Amount to refund").fill("2.5");
-  await clickButton(page, "Refund £2.50");
+  await pressButtons(page, "Refund £2.50");
 
   await expect(page.getByRole("group", { name: "Refunded −£2.50" })).toBeVisible();
   expect(await backend.paymentGateway.readLedgerEntry(orders[0].paymentRef)).toMatchObject({

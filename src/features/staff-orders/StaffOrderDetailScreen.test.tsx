@@ -92,6 +92,18 @@ test("adds a delay to the current ready time", async () => {
   expect(getServerOrder().readyAt).toBe(getTestInstant(25));
 });
 
+test("adds only the chosen delay to a dispatched order", async () => {
+  const { getServerOrder } = await renderDetail(
+    buildOrderInStatus("out_for_delivery", { ...DELIVERY_FIELDS, readyAt: getTestInstant(-12) }),
+  );
+
+  await pressControl("Running late");
+  await pressControl("+5 min", "radio");
+  await pressControl("Update the time");
+
+  expect(getServerOrder().readyAt).toBe(getTestInstant(-7));
+});
+
 test("sounds no alert on the device that cancels an order", async () => {
   const { alertPlayer } = await renderDetail(
     buildOrderInStatus("preparing", buildCardFields("paid")),

@@ -1,9 +1,11 @@
 import { calculateReadyAt, readyTimeFormSchema, type ReadyTimeFormValues } from "@/domain/board";
+import { getEarliestReadyAt, type Order } from "@/domain/orders";
 import { useServerClock } from "@/features/shop";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, type Control } from "react-hook-form";
 
 type Options = {
+  order: Order;
   /** The time that the offset counts from. Null means the moment of submission. */
   baseTime: Date | null;
   defaultOffsetMinutes: number;
@@ -17,6 +19,7 @@ export type ReadyTimeForm = {
 };
 
 export function useReadyTimeForm({
+  order,
   baseTime,
   defaultOffsetMinutes,
   onSubmit,
@@ -27,7 +30,7 @@ export function useReadyTimeForm({
     values: { offsetMinutes: defaultOffsetMinutes },
   });
   const submitForm = handleSubmit(({ offsetMinutes }) =>
-    onSubmit(calculateReadyAt(baseTime, offsetMinutes, getNow())),
+    onSubmit(calculateReadyAt(baseTime, offsetMinutes, getEarliestReadyAt(order, getNow()))),
   );
   return { baseTime, control, submitForm };
 }

@@ -30,6 +30,7 @@ export function NewOrderView({ order, onAccepted, onReject }: Props): ReactNode 
   const { acceptOrder, isPending } = useOrderAcceptance(order, onAccepted);
   const usesSlot = canMeetSlot(order, now);
   const form = useReadyTimeForm({
+    order,
     baseTime: usesSlot ? suggestReadyAt(order, now) : null,
     defaultOffsetMinutes: usesSlot ? 0 : order.prepMinutes,
     onSubmit: (readyAt) => acceptOrder({ readyAt, allergiesAcknowledged }),

@@ -1,5 +1,5 @@
 import { calculateReadyAt, formatInlineTime, readyTimeFormSchema } from "@/domain/board";
-import type { Order } from "@/domain/orders";
+import { getEarliestReadyAt, type Order } from "@/domain/orders";
 import { addMinutes, formatShopTime } from "@/domain/schedule";
 import { useNow, useShopSettings } from "@/features/shop";
 import { Chip, ChipGroup, FormNumberField, Section, Text } from "@/ui";
@@ -30,10 +30,13 @@ export function ReadyTimePicker({
 
   function describeSelection(): string {
     if (!readyTimeFormSchema.safeParse({ offsetMinutes }).success) return "";
-    const readyAt = calculateReadyAt(baseTime, offsetMinutes, now);
+    const readyAt = calculateReadyAt(baseTime, offsetMinutes, getEarliestReadyAt(order, now));
     const readyText = `Ready ${formatInlineTime(readyAt, now, timezone)}`;
     if (order.fulfilment === "collection") return readyText;
-    return `${readyText} · arrives ${formatShopTime(addMinutes(readyAt, order.deliveryMinutes), timezone)}`;
+
+    const arrivalTime = formatShopTime(addMinutes(readyAt, order.deliveryMinutes), timezone);
+    if (order.status === "out_for_delivery") return `Arrives ${arrivalTime}`;
+    return `${readyText} · arrives ${arrivalTime}`;
   }
 
   function selectPreset(minuteCount: number): void {

@@ -18,6 +18,7 @@ export function ReadyTimeSheet({ order, onClose }: { order: Order; onClose(): vo
     },
   });
   const form = useReadyTimeForm({
+    order,
     baseTime,
     defaultOffsetMinutes: DEFAULT_DELAY_MINUTES,
     onSubmit: (readyAt) =>
