@@ -3,17 +3,8 @@ import { createCanvas, ImageData, loadImage } from "@napi-rs/canvas";
 import { randomBytes } from "node:crypto";
 import { findDemoMenuItem } from "../dev/testing/demoOrders";
 import { expect, test } from "./support";
-import {
-  chooseCsvFile,
-  chooseFile,
-  openStaffMenu,
-  pressButtons,
-  readMenuItem,
-} from "./support/staffMenu";
-
-function getField(scope, name) {
-  return scope.getByRole("textbox", { name, exact: true });
-}
+import { getField, pressButtons } from "./support/actions";
+import { chooseCsvFile, chooseFile, openStaffMenu, readMenuItem } from "./support/staffMenu";
 
 test.describe("from an empty database", () => {
   test.use({ isShopEmpty: true });

@@ -1,29 +1,18 @@
-import type { Role } from "@/domain/accounts";
 import type { MenuItem } from "@/domain/menu";
 import { listMenuItems } from "@/domain/menu-editing";
-import type { FileChooser, Locator, Page } from "@playwright/test";
+import type { FileChooser, Page } from "@playwright/test";
 import type { EmulatorUser } from "../../dev/emulatorClients";
 import type { TestBackend } from "../../dev/testing/testBackend";
-import { presetSession } from "./session";
+import { pressButtons } from "./actions";
+import { openBoard } from "./board";
 
 /** Signs a new user in with `role` and opens the staff Menu tab. */
-export async function openStaffMenu(
+export function openStaffMenu(
   page: Page,
   backend: TestBackend,
-  role: Role = "manager",
+  role: "staff" | "manager" = "manager",
 ): Promise<EmulatorUser> {
-  const user = await backend.createUser(role);
-  await presetSession(page, user);
-  await page.goto("/staff/menu");
-  return user;
-}
-
-/** Presses buttons in sequence. A string matches the whole accessible name. */
-export async function pressButtons(
-  scope: Page | Locator,
-  ...names: (string | RegExp)[]
-): Promise<void> {
-  for (const name of names) await scope.getByRole("button", { name, exact: true }).click();
+  return openBoard(page, backend, { role, path: "/staff/menu" });
 }
 
 export async function chooseFile(

@@ -1,5 +1,5 @@
 import { ApiError } from "@/domain/api";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import {
   buildCategory,
   buildDeal,
@@ -10,6 +10,7 @@ import {
 } from "../../../dev/testing/builders";
 import { createFakeFilePicker } from "../../../dev/testing/fakes/filePicker";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { advanceTime, fillField, pressControl } from "../../../dev/testing/screenActions";
 
 const largeOption = buildOption({ name: "Large" });
 const rolls = buildMenuItem({
@@ -25,10 +26,6 @@ function renderStaffMenu(options = {}, url = "/staff/menu") {
   return renderApp(url, { role: "manager", categories, ...options });
 }
 
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 function getRollsSwitch() {
   return screen.getByRole("switch", { name: "Spring Rolls available" });
 }
@@ -37,7 +34,7 @@ function throwTimeoutError() {
   throw new ApiError("timeout", "This is taking too long.");
 }
 
-describe("dishes", () => {
+describe("menu items", () => {
   test("asks a manager to add the first category", async () => {
     await renderStaffMenu({ categories: [] });
 
@@ -47,7 +44,7 @@ describe("dishes", () => {
   test("offers staff no editing controls", async () => {
     await renderStaffMenu({ role: "staff" });
 
-    await pressControl("button", /^Spring Rolls/);
+    await pressControl(/^Spring Rolls/);
 
     expect(await screen.findByText("Large")).toBeOnTheScreen();
     expect(screen.queryAllByText(/^(Add|Categories|Deals|Edit dish|Delete dish)$/)).toEqual([]);
@@ -57,22 +54,20 @@ describe("dishes", () => {
     const setAvailability = jest.fn(() => ({}));
     await renderStaffMenu({ role: "staff", handlers: { setAvailability } });
 
-    await pressControl("button", /^Spring Rolls/);
-    await pressControl("switch", "Large available");
+    await pressControl(/^Spring Rolls/);
+    await pressControl("Large available", "switch");
 
-    await waitFor(() =>
-      expect(setAvailability).toHaveBeenCalledWith({
-        itemId: rolls.id,
-        optionId: largeOption.id,
-        available: false,
-      }),
-    );
+    expect(setAvailability).toHaveBeenCalledWith({
+      itemId: rolls.id,
+      optionId: largeOption.id,
+      available: false,
+    });
   });
 
   test("shows a toggle before the server answers", async () => {
     await renderStaffMenu({ handlers: { setAvailability: () => new Promise(() => {}) } });
 
-    await pressControl("switch", "Spring Rolls available");
+    await pressControl("Spring Rolls available", "switch");
 
     await waitFor(() => expect(getRollsSwitch()).not.toBeChecked());
   });
@@ -80,7 +75,7 @@ describe("dishes", () => {
   test("rolls a failed toggle back", async () => {
     await renderStaffMenu({ handlers: { setAvailability: throwTimeoutError } });
 
-    await pressControl("switch", "Spring Rolls available");
+    await pressControl("Spring Rolls available", "switch");
 
     await screen.findByText(/^We couldn't change Spring Rolls/);
     await waitFor(() => expect(getRollsSwitch()).toBeChecked());
@@ -92,8 +87,8 @@ describe("dishes", () => {
       .mockReturnValueOnce({ categoryIds: [starters.id], changedCategories: [starters] });
     await renderStaffMenu({ handlers: { getStaffMenu, setAvailability: () => ({}) } });
 
-    await pressControl("switch", "Spring Rolls available");
-    await act(() => jest.advanceTimersByTimeAsync(500));
+    await pressControl("Spring Rolls available", "switch");
+    await advanceTime(500);
 
     expect(getRollsSwitch()).not.toBeChecked();
   });
@@ -101,7 +96,7 @@ describe("dishes", () => {
   test("filters by name", async () => {
     await renderStaffMenu();
 
-    fireEvent.changeText(await screen.findByLabelText("Search dishes"), "rib");
+    await fillField("Search dishes", "rib");
 
     await waitFor(() => expect(screen.getByRole("switch")).toHaveAccessibleName("Ribs available"));
   });
@@ -109,7 +104,7 @@ describe("dishes", () => {
   test("filters to the unavailable items", async () => {
     await renderStaffMenu();
 
-    await pressControl("checkbox", /^1 sold out/);
+    await pressControl(/^1 sold out/, "checkbox");
 
     await waitFor(() => expect(screen.getByRole("switch")).toHaveAccessibleName("Ribs available"));
   });
@@ -117,8 +112,8 @@ describe("dishes", () => {
   test("explains the effect on a platter before deleting", async () => {
     await renderStaffMenu();
 
-    await pressControl("button", /^Spring Rolls/);
-    await pressControl("button", "Delete dish");
+    await pressControl(/^Spring Rolls/);
+    await pressControl("Delete dish");
 
     expect(await screen.findByText(/Sharing Platter will have fewer dishes/)).toBeOnTheScreen();
   });
@@ -127,8 +122,8 @@ describe("dishes", () => {
 test("explains the effect on a platter of hiding a category", async () => {
   await renderStaffMenu({ handlers: { setCategoryActive: () => ({}) } });
 
-  await pressControl("radio", "Categories");
-  await pressControl("switch", "Show Starters to customers");
+  await pressControl("Categories", "radio");
+  await pressControl("Show Starters to customers", "switch");
 
   expect(await screen.findByText(/Sharing Platter can't offer its dishes/)).toBeOnTheScreen();
 });
@@ -137,7 +132,7 @@ test("shows the last day of a deal that has ended", async () => {
   const listDeals = () => [buildDeal({ validTo: "2027-01-01T00:00:00.000Z" })];
   await renderStaffMenu({ handlers: { listDeals } });
 
-  await pressControl("radio", "Deals");
+  await pressControl("Deals", "radio");
 
   expect(await screen.findByText("Ended 31 Dec 2026")).toBeOnTheScreen();
 });
@@ -145,30 +140,36 @@ test("shows the last day of a deal that has ended", async () => {
 test("saves rearranged categories", async () => {
   const sortCategories = jest.fn(() => ({}));
   await renderStaffMenu({ handlers: { sortCategories } });
-  await pressControl("radio", "Categories");
-  await pressControl("button", "Rearrange");
+  await pressControl("Categories", "radio");
+  await pressControl("Rearrange");
 
-  await pressControl("button", "Move Platters to the top");
-  await pressControl("button", "Save changes");
+  await pressControl("Move Platters to the top");
+  await pressControl("Save changes");
 
-  await waitFor(() =>
-    expect(sortCategories).toHaveBeenCalledWith({ categoryIds: [platters.id, starters.id] }),
-  );
+  expect(sortCategories).toHaveBeenCalledWith({ categoryIds: [platters.id, starters.id] });
 });
 
 describe("import", () => {
   async function pickFile(text) {
-    await renderStaffMenu(
-      { services: { filePicker: createFakeFilePicker(text) } },
-      "/staff/manage/menu-import",
-    );
-    await pressControl("button", "Choose a CSV file");
+    const filePicker = createFakeFilePicker(text);
+    await renderStaffMenu({ services: { filePicker } }, "/staff/manage/menu-import");
+    await pressControl("Choose a CSV file");
+    return filePicker;
   }
 
   test("previews a price change", async () => {
     await pickFile("Category,Name,Price\nStarters,Ribs,9");
 
     expect(await screen.findByText("Starters · Price £9.00, was £8.50")).toBeOnTheScreen();
+  });
+
+  test("reports a replacement file that cannot be opened", async () => {
+    const filePicker = await pickFile("Category,Name,Price\nStarters,Ribs,9");
+    jest.spyOn(filePicker, "pickCsvFile").mockRejectedValue(new Error("File read failed"));
+
+    await pressControl("Change file");
+
+    expect(screen.getByText(/We couldn't open that file/)).toBeOnTheScreen();
   });
 
   test("refuses a file above 1 MB", async () => {

@@ -1,9 +1,10 @@
 import { ApiError } from "@/domain/api";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { buildCategory, buildDeal, buildMenuItem } from "../../../dev/testing/builders";
 import { createFakePhotoPicker } from "../../../dev/testing/fakes/photoPicker";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { fillField, pressControl } from "../../../dev/testing/screenActions";
 
 const udon = buildMenuItem({ name: "Udon", allergens: ["soya"] });
 const noodles = buildCategory({ items: [udon] });
@@ -13,21 +14,11 @@ function renderEditor(path, options = {}) {
   return renderApp(`/staff/manage/${path}`, { role: "manager", categories: [noodles], ...options });
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
-
-async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 function expectCallWith(handler, expectedFields) {
-  return waitFor(() =>
-    expect(handler).toHaveBeenLastCalledWith(expect.objectContaining(expectedFields)),
-  );
+  expect(handler).toHaveBeenLastCalledWith(expect.objectContaining(expectedFields));
 }
 
-describe("dish editor", () => {
+describe("menu item editor", () => {
   let saveMenuItem;
   beforeEach(() => {
     saveMenuItem = jest.fn(() => ({}));
@@ -45,16 +36,16 @@ describe("dish editor", () => {
     await fillField("Name", "Ramen");
     await fillField("Price", "8.5");
 
-    await pressButton("Save dish");
+    await pressControl("Save dish");
 
-    await expectCallWith(saveMenuItem, { name: "Ramen", pricePence: 850 });
+    expectCallWith(saveMenuItem, { name: "Ramen", pricePence: 850 });
   });
 
   test("shows the error of an invalid field", async () => {
     await renderUdonEditor();
     await fillField("Price", "cheap");
 
-    await pressButton("Save dish");
+    await pressControl("Save dish");
 
     expect(await screen.findByText("Enter an amount in pounds, such as 8.50.")).toBeOnTheScreen();
   });
@@ -64,26 +55,26 @@ describe("dish editor", () => {
     ["Contains none of these", []],
   ])("after a press on %s, saves the allergens as %j", async (name, expectedAllergens) => {
     await renderUdonEditor();
-    fireEvent.press(await screen.findByRole("checkbox", { name }));
+    await pressControl(name, "checkbox");
 
-    await pressButton("Save dish");
+    await pressControl("Save dish");
 
-    await expectCallWith(saveMenuItem, { allergens: expectedAllergens });
+    expectCallWith(saveMenuItem, { allergens: expectedAllergens });
   });
 
   test("retries a failed save of a duplicate with the same id", async () => {
     saveMenuItem.mockRejectedValueOnce(new ApiError("timeout", "This is taking too long."));
     await renderEditor(`menu-item/new?sourceItemId=${udon.id}`, { handlers: { saveMenuItem } });
-    await pressButton("Save dish");
+    await pressControl("Save dish");
     await screen.findByText("This is taking too long.");
 
-    await pressButton("Save dish");
+    await pressControl("Save dish");
 
     await screen.findByText("Udon (copy) saved");
     expect(saveMenuItem.mock.calls[1]).toEqual(saveMenuItem.mock.calls[0]);
   });
 
-  test("restores a dish that was deleted during the edit, with what was typed", async () => {
+  test("restores an item that was deleted during the edit, with what was typed", async () => {
     const getStaffMenu = jest.fn(() => ({
       categoryIds: [noodles.id],
       changedCategories: [noodles],
@@ -96,10 +87,21 @@ describe("dish editor", () => {
     });
     saveMenuItem.mockRejectedValueOnce(new ApiError("edit_conflict", "This dish was deleted."));
 
-    await pressButton("Save dish");
-    await pressButton("Put it back");
+    await pressControl("Save dish");
+    await pressControl("Put it back");
 
-    await expectCallWith(saveMenuItem, { name: "Yaki Udon", revision: 0 });
+    expectCallWith(saveMenuItem, { name: "Yaki Udon", revision: 0 });
+  });
+
+  test("returns to the category choices after a category is added", async () => {
+    await renderUdonEditor({ saveCategory: () => ({}) });
+    await pressControl(/^Category:/);
+    await pressControl("New category");
+    await fillField("Category name", "Specials");
+
+    await pressControl("Save category");
+
+    expect(await screen.findByRole("radio", { name: noodles.name })).toBeOnTheScreen();
   });
 
   test("saves an uploaded photo", async () => {
@@ -109,12 +111,12 @@ describe("dish editor", () => {
       base64Images: { thumbnail: "AA==", large: "AA==" },
     });
     await renderUdonEditor({ uploadPhoto: () => ({ photoUrl }) }, { photoPicker });
-    await pressButton("Choose photo");
+    await pressControl("Choose photo");
     await screen.findByLabelText("Remove photo");
 
-    await pressButton("Save dish");
+    await pressControl("Save dish");
 
-    await expectCallWith(saveMenuItem, { photoUrl });
+    expectCallWith(saveMenuItem, { photoUrl });
   });
 
   test("offers Settings when camera permission is denied", async () => {
@@ -123,7 +125,7 @@ describe("dish editor", () => {
       { photoPicker: createFakePhotoPicker({ status: "permission_denied" }) },
     );
 
-    await pressButton("Take photo");
+    await pressControl("Take photo");
 
     expect(await screen.findByRole("button", { name: "Open Settings" })).toBeOnTheScreen();
   });
@@ -132,7 +134,7 @@ describe("dish editor", () => {
     await renderUdonEditor();
     await fillField("Name", "Yaki Udon");
 
-    await pressButton("Back");
+    await pressControl("Back");
 
     expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
   });
@@ -144,15 +146,15 @@ describe("dish editor", () => {
   });
 });
 
-test("deletes a category after saying how many dishes it has", async () => {
+test("deletes a category after saying how many items it has", async () => {
   const deleteCategory = jest.fn(() => ({}));
   await renderEditor(`category/${noodles.id}`, { handlers: { deleteCategory } });
-  await pressButton("Delete category");
+  await pressControl("Delete category");
   await screen.findByText(/This also deletes its 1 dish\./);
 
-  await pressButton("Delete");
+  await pressControl("Delete");
 
-  await expectCallWith(deleteCategory, { id: noodles.id });
+  expectCallWith(deleteCategory, { id: noodles.id });
 });
 
 describe("deal editor", () => {
@@ -162,7 +164,7 @@ describe("deal editor", () => {
     const saveDeal = () => Promise.reject(new ApiError("already_exists", "That code is in use."));
     await renderEditor(`deal/${deal.id}`, { handlers: { listDeals, saveDeal } });
 
-    await pressButton("Save deal");
+    await pressControl("Save deal");
 
     expect(await screen.findByText("That code is in use.")).toBeOnTheScreen();
   });
@@ -170,7 +172,7 @@ describe("deal editor", () => {
   test("empties the value when the type changes", async () => {
     await renderEditor(`deal/${deal.id}`, { handlers: { listDeals } });
 
-    fireEvent.press(await screen.findByRole("radio", { name: "£ off" }));
+    await pressControl("£ off", "radio");
 
     expect(await screen.findByLabelText("Amount off")).toHaveDisplayValue("");
   });

@@ -9,22 +9,22 @@ export const NEW_RECORD_ID = "new";
 export type NewMenuItemParams = { categoryId?: string; kind?: "platter"; sourceItemId?: string };
 
 export function openMenuItemEditor(itemId: string, params: NewMenuItemParams = {}): void {
-  router.push({ pathname: "/staff/manage/menu-item/[itemId]", params: { itemId, ...params } });
+  router.navigate({ pathname: "/staff/manage/menu-item/[itemId]", params: { itemId, ...params } });
 }
 
 export function openCategoryEditor(categoryId: string): void {
-  router.push({ pathname: "/staff/manage/category/[categoryId]", params: { categoryId } });
+  router.navigate({ pathname: "/staff/manage/category/[categoryId]", params: { categoryId } });
 }
 
 export function openDealEditor(dealId: string): void {
-  router.push({ pathname: "/staff/manage/deal/[dealId]", params: { dealId } });
+  router.navigate({ pathname: "/staff/manage/deal/[dealId]", params: { dealId } });
 }
 
 /** Sorts the items of `categoryId`, or the categories themselves when it is omitted. */
 export function openSortOrderEditor(categoryId?: string): void {
-  router.push({ pathname: "/staff/manage/menu-order", params: { categoryId } });
+  router.navigate({ pathname: "/staff/manage/menu-order", params: { categoryId } });
 }
 
 export function openMenuImport(): void {
-  router.push("/staff/manage/menu-import");
+  router.navigate("/staff/manage/menu-import");
 }

@@ -54,7 +54,9 @@ export function CategoryList({ categories, onRefresh }: Props): ReactNode {
         <Text variant="small" color="muted" className="flex-1">
           Switch one off to hide it from customers.
         </Text>
-        {categories.length > 1 && <TextButton label="Rearrange" onPress={openSortOrderEditor} />}
+        {categories.length > 1 && (
+          <TextButton label="Rearrange" onPress={() => openSortOrderEditor()} />
+        )}
       </View>
       <ListCard>
         {categories.map((category) => (

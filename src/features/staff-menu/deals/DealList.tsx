@@ -20,7 +20,7 @@ export function DealList(): ReactNode {
             <EmptyState
               icon={TicketPercent}
               title="No deals yet"
-              message="Give customers a reason to order in the app."
+              message="Offer money off or free delivery to customers who order in the app."
               action={{ label: "Add a deal", onPress: () => openDealEditor(NEW_RECORD_ID) }}
             />
           )}

@@ -30,6 +30,8 @@ export function useMenuFile(): MenuFileState {
       const text = await file.readText().catch(throwUnreadableFileError);
       setMenuFile({ name: file.name, ...parseMenuCsv(text) });
     },
+    // The preview of an earlier file would hide the error.
+    onError: () => setMenuFile(null),
   });
   return { menuFile, isReading: isPending, error, pickFile: mutate };
 }

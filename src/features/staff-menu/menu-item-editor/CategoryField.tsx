@@ -21,11 +21,6 @@ export function CategoryField({ control, categories }: Props): ReactNode {
     field.onChange(categoryId);
   }
 
-  function addCategory(): void {
-    setIsSheetOpen(false);
-    openCategoryEditor(NEW_RECORD_ID);
-  }
-
   return (
     <View className="flex-[3] gap-1.5">
       <Text variant="smallStrong">Category</Text>
@@ -58,7 +53,13 @@ export function CategoryField({ control, categories }: Props): ReactNode {
               />
             ))}
           </View>
-          <Button variant="secondary" icon={Plus} label="New category" onPress={addCategory} />
+          {/* The sheet stays open, and so offers the new category on return. */}
+          <Button
+            variant="secondary"
+            icon={Plus}
+            label="New category"
+            onPress={() => openCategoryEditor(NEW_RECORD_ID)}
+          />
         </Sheet>
       )}
     </View>

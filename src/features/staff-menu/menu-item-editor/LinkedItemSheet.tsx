@@ -15,13 +15,7 @@ type Props = {
   onClose(): void;
 };
 
-/** Picks a platter's dishes. Other platters are not offered. */
-export function LinkedItemSheet({
-  categories,
-  linkedItemIds,
-  onToggle,
-  onClose,
-}: Props): ReactNode {
+function LinkedItemPicker({ categories, linkedItemIds, onToggle, onClose }: Props): ReactNode {
   const { inputText, searchText, setText } = useSearchText();
   const matches = searchMenu(categories, searchText).flatMap(({ name: categoryName, items }) =>
     items.filter(({ isPlatter }) => !isPlatter).map((menuItem) => ({ menuItem, categoryName })),
@@ -36,7 +30,7 @@ export function LinkedItemSheet({
   }
 
   return (
-    <Sheet title="Dishes to offer" onClose={onClose}>
+    <>
       <TextField
         label="Search by dish or category"
         value={inputText}
@@ -67,6 +61,15 @@ export function LinkedItemSheet({
           );
         })}
       </View>
+    </>
+  );
+}
+
+/** Picks a platter's linked items. Other platters are not offered. */
+export function LinkedItemSheet(props: Props): ReactNode {
+  return (
+    <Sheet title="Dishes to offer" onClose={props.onClose}>
+      <LinkedItemPicker {...props} />
     </Sheet>
   );
 }

@@ -46,7 +46,8 @@ export function StaffMenuItemRow({ menuItem, onSelect }: Props): ReactNode {
           </Text>
         </View>
       </Pressable>
-      <AvailabilityToggle menuItem={menuItem} />
+      {/* Without the key, the switch would animate when the list recycles this row. */}
+      <AvailabilityToggle key={menuItem.id} menuItem={menuItem} />
     </View>
   );
 }
