@@ -1,3 +1,5 @@
+import "./preview.css";
+
 import { registerApp } from "@/registerApp";
 import { createGeolocation } from "@/services/geolocation";
 import { createPhotoPicker } from "@/services/photoPicker";

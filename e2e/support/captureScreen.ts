@@ -3,7 +3,7 @@ import { expect, type Page } from "@playwright/test";
 import { uploadDemoPhotos } from "../../dev/seed/demoPhotos";
 import type { TestBackend } from "../../dev/testing/testBackend";
 
-const SETTLE_DURATION_MS = 400;
+const SETTLE_DURATION_MS = 700;
 
 const VARIANTS = {
   light: { colorScheme: "light", width: 390, height: 844 },

@@ -5,6 +5,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { DEMO_CATEGORIES } from "../../../dev/seed/demoShop";
 import { buildDemoLine, findDemoMenuItem } from "../../../dev/testing/demoOrders";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { pressControl } from "../../../dev/testing/screenActions";
 
 const [STARTERS] = DEMO_CATEGORIES;
 
@@ -27,15 +28,11 @@ function renderItem(name, options) {
   });
 }
 
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 describe("Menu", () => {
   test("quick add puts a dish in the basket", async () => {
     await renderMenu();
 
-    await pressControl("button", "Add Spring Rolls");
+    await pressControl("Add Spring Rolls");
 
     expect(screen.getByRole("button", { name: "View basket, 1 item, £4.80" })).toBeOnTheScreen();
   });
@@ -43,7 +40,7 @@ describe("Menu", () => {
   test("quick add asks before adding a declared allergen", async () => {
     await renderMenu({ basket: { allergies: ["peanuts"] } });
 
-    await pressControl("button", "Add Chicken Satay");
+    await pressControl("Add Chicken Satay");
 
     expect(await screen.findByRole("button", { name: "Add anyway" })).toBeOnTheScreen();
     expect(useBasketStore.getState().lines).toEqual([]);
@@ -53,7 +50,7 @@ describe("Menu", () => {
     const lines = Array.from({ length: 100 }, () => buildDemoLine("Chicken Satay", 20));
     await renderMenu({ basket: { lines } });
 
-    await pressControl("button", "Add Spring Rolls");
+    await pressControl("Add Spring Rolls");
 
     expect(screen.getByText("A basket holds at most 100 lines.")).toBeOnTheScreen();
   });
@@ -110,8 +107,8 @@ describe("Item Detail", () => {
   test("choosing another size replaces the first", async () => {
     await renderItem("Chicken Chow Mein");
 
-    await pressControl("radio", "Regular");
-    await pressControl("radio", "Large");
+    await pressControl("Regular", "radio");
+    await pressControl("Large", "radio");
 
     expect(screen.getByRole("radio", { name: "Regular" })).not.toBeChecked();
   });
@@ -119,8 +116,8 @@ describe("Item Detail", () => {
   test("a full group disables its other options", async () => {
     await renderItem("Spring Rolls");
 
-    await pressControl("checkbox", "Satay sauce");
-    await pressControl("checkbox", "Curry sauce");
+    await pressControl("Satay sauce", "checkbox");
+    await pressControl("Curry sauce", "checkbox");
 
     expect(screen.getByRole("checkbox", { name: "Sweet chilli sauce" })).toBeDisabled();
   });
@@ -128,7 +125,7 @@ describe("Item Detail", () => {
   test("a peanut allergy is caught in an added sauce", async () => {
     await renderItem("Spring Rolls", { basket: { allergies: ["peanuts"] } });
 
-    await pressControl("checkbox", "Satay sauce");
+    await pressControl("Satay sauce", "checkbox");
 
     expect(screen.getByText("Allergy warning. Contains peanuts.")).toBeOnTheScreen();
   });
@@ -136,7 +133,7 @@ describe("Item Detail", () => {
   test("a peanut allergy is caught in a platter's satay", async () => {
     await renderItem("Sharing Platter", { basket: { allergies: ["peanuts"] } });
 
-    await pressControl("button", "Choose Chicken Satay");
+    await pressControl("Choose Chicken Satay");
 
     expect(screen.getByText("Allergy warning. Contains peanuts.")).toBeOnTheScreen();
   });
@@ -148,8 +145,8 @@ describe("Item Detail", () => {
       basket: { lines: [line] },
     });
 
-    await pressControl("button", "Increase quantity");
-    await pressControl("button", "Update");
+    await pressControl("Increase quantity");
+    await pressControl("Update");
 
     await waitFor(() =>
       expect(useBasketStore.getState().lines).toEqual([{ ...line, quantity: 2 }]),

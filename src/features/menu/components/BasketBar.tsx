@@ -26,7 +26,7 @@ export function BasketBar(): ReactNode {
         <Pressable
           role="button"
           aria-label={`View basket, ${formatCount(itemCount, "item")}, ${subtotal}`}
-          onPress={() => router.push("/basket")}
+          onPress={() => router.navigate("/basket")}
           style={FLOATING_SHADOW}
           className="min-h-[54px] flex-row items-center gap-3 rounded-button bg-primary px-5 py-2 active:opacity-90"
         >

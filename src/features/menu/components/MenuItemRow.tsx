@@ -1,4 +1,4 @@
-import { describeAllergenSummary } from "@/domain/allergens";
+import { describeAllergenSummary, describeAllergyRisk, type Allergen } from "@/domain/allergens";
 import {
   getSelectionAllergens,
   isItemOrderable,
@@ -15,21 +15,18 @@ import { MenuItemPhoto } from "./MenuItemPhoto";
 import { QuickAddButton } from "./QuickAddButton";
 import { TagBadges } from "./TagBadges";
 
-export function MenuItemRow({
-  menuItem,
-  menuIndex,
-}: {
-  menuItem: MenuItem;
-  menuIndex: MenuIndex;
-}): ReactNode {
+type Props = { menuItem: MenuItem; menuIndex: MenuIndex; allergies: Allergen[] };
+
+export function MenuItemRow({ menuItem, menuIndex, allergies }: Props): ReactNode {
   const isOrderable = isItemOrderable(menuItem, menuIndex);
   const allergens = getSelectionAllergens(menuItem, [], menuIndex);
+  const allergyWarning = describeAllergyRisk(allergens, allergies);
   const color = isOrderable ? "foreground" : "muted";
   return (
     <View className="mx-4 border-b border-border">
       <Pressable
         role="button"
-        onPress={() => router.push(`/item/${menuItem.id}`)}
+        onPress={() => router.navigate(`/item/${menuItem.id}`)}
         className="flex-row gap-4 py-3.5 active:opacity-70"
       >
         <View className="flex-1 gap-1">
@@ -46,7 +43,7 @@ export function MenuItemRow({
               {formatPence(menuItem.pricePence)}
             </Text>
             {isOrderable ? <TagBadges tags={menuItem.tags} /> : <Badge label="Unavailable" />}
-            <AllergyBadge summary={allergens} />
+            {allergyWarning !== null && <AllergyBadge summary={allergens} />}
           </View>
           <Text variant="caption" color="muted">
             {menuItem.isPlatter
@@ -62,7 +59,7 @@ export function MenuItemRow({
       </Pressable>
       {isOrderable && (
         <View className="absolute right-0 top-[74px]">
-          <QuickAddButton menuItem={menuItem} allergens={allergens} />
+          <QuickAddButton menuItem={menuItem} allergyWarning={allergyWarning} />
         </View>
       )}
     </View>

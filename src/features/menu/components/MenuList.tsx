@@ -1,4 +1,5 @@
 import type { Category, MenuIndex, MenuItem } from "@/domain/menu";
+import { useDeclaredAllergies } from "@/features/allergies";
 import { List, Text, usePullToRefresh } from "@/ui";
 import type { FlashListRef, ViewToken } from "@shopify/flash-list";
 import { router, useLocalSearchParams, useScrollToTop } from "expo-router";
@@ -40,6 +41,7 @@ type Props = {
 /** The sectioned list, under category chips that follow its scroll position. */
 export function MenuList({ categories, menuIndex, filterKey, onRefresh }: Props): ReactNode {
   const rows = listRows(categories);
+  const allergies = useDeclaredAllergies();
   const { categoryId: requestedCategoryId } = useLocalSearchParams<{ categoryId?: string }>();
   const listRef = useRef<FlashListRef<Row>>(null);
   const lastJumpTimeMs = useRef(0);
@@ -76,7 +78,8 @@ export function MenuList({ categories, menuIndex, filterKey, onRefresh }: Props)
   }, [isLoaded, requestedCategoryId]);
 
   function renderRow({ item: { category, menuItem } }: { item: Row }): ReactElement {
-    if (menuItem) return <MenuItemRow menuItem={menuItem} menuIndex={menuIndex} />;
+    if (menuItem)
+      return <MenuItemRow menuItem={menuItem} menuIndex={menuIndex} allergies={allergies} />;
     return (
       <Text role="heading" variant="heading" className="px-4 pt-4">
         {category.name}

@@ -1,7 +1,5 @@
-import { describeAllergyRisk, type AllergenSummary } from "@/domain/allergens";
 import { sumQuantities } from "@/domain/basket";
 import { hasRequiredChoice, type MenuItem } from "@/domain/menu";
-import { useDeclaredAllergies } from "@/features/allergies";
 import { useBasketStore } from "@/stores";
 import { ConfirmationSheet, Icon, RAISED_SHADOW, Text } from "@/ui";
 import { clsx } from "clsx";
@@ -11,20 +9,19 @@ import { useState, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { addToBasket } from "../addToBasket";
 
-type Props = { menuItem: MenuItem; allergens: AllergenSummary };
+type Props = { menuItem: MenuItem; allergyWarning: string | null };
 
 /** Shows the item's quantity in the basket. It subscribes to that alone, so an add re-renders one row. */
-export function QuickAddButton({ menuItem, allergens }: Props): ReactNode {
+export function QuickAddButton({ menuItem, allergyWarning }: Props): ReactNode {
   const quantity = useBasketStore(({ lines }) =>
     sumQuantities(lines.filter(({ itemId }) => itemId === menuItem.id)),
   );
-  const allergyWarning = describeAllergyRisk(allergens, useDeclaredAllergies());
   // Holds an id, not a flag, because the list recycles this component for other items.
   const [confirmingItemId, setConfirmingItemId] = useState<string | null>(null);
   const needsChoices = hasRequiredChoice(menuItem);
 
   function handlePress(): void {
-    if (needsChoices) router.push(`/item/${menuItem.id}`);
+    if (needsChoices) router.navigate(`/item/${menuItem.id}`);
     else if (allergyWarning) setConfirmingItemId(menuItem.id);
     else addToBasket(menuItem);
   }

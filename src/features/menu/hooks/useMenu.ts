@@ -11,11 +11,16 @@ const POLL_INTERVAL_MS = 60_000;
 
 export type Menu = { categories: Category[]; menuIndex: MenuIndex };
 
-function createMenu(categories: Category[]): Menu {
-  return {
+// react-query runs `select` for each observer, and all of them can share one index.
+const menusByCategories = new WeakMap<Category[], Menu>();
+
+function selectMenu(categories: Category[]): Menu {
+  const menu = menusByCategories.get(categories) ?? {
     categories: categories.filter(({ active, items }) => active && items.length > 0),
     menuIndex: createMenuIndex(categories),
   };
+  menusByCategories.set(categories, menu);
+  return menu;
 }
 
 /** Loads the cached menu into the query cache. Returns true when that is done. Mount it once. */
@@ -42,7 +47,7 @@ export function useMenuQuery(): UseQueryResult<Menu> {
       void updateCachedCategories(heldCategories, categories);
       return categories;
     },
-    select: createMenu,
+    select: selectMenu,
     staleTime: STALE_TIME_MS,
     refetchInterval: POLL_INTERVAL_MS,
     gcTime: Infinity,
