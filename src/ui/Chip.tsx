@@ -14,6 +14,12 @@ type Props = Pick<ViewProps, "onLayout" | "aria-label"> & {
   disabled?: boolean;
 };
 
+/** A checkbox's tick replaces padding, so that selecting a chip does not reflow its group. */
+function getPaddingClass(role: Props["role"], isSelected: boolean): string {
+  if (role !== "checkbox") return "px-4";
+  return isSelected ? "px-2.5" : "px-5";
+}
+
 export function Chip({
   label,
   onPress,
@@ -33,12 +39,13 @@ export function Chip({
     >
       <View
         className={clsx(
-          "min-h-10 flex-row items-center justify-center gap-1.5 rounded-full border px-4 py-1",
+          "min-h-10 flex-row items-center justify-center gap-1.5 rounded-full border py-1",
+          getPaddingClass(role, isSelected),
           isSelected ? "border-primary bg-primary" : "border-border bg-surface",
           disabled && "opacity-40",
         )}
       >
-        {role === "checkbox" && isSelected && <Icon icon={Check} size={15} color="on-primary" />}
+        {role === "checkbox" && isSelected && <Icon icon={Check} size={14} color="on-primary" />}
         <Text
           variant="smallStrong"
           color={isSelected ? "on-primary" : "foreground"}

@@ -31,18 +31,20 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(segment.value)}
-            className="min-h-12 shrink grow flex-row items-center justify-center gap-2 px-2 py-1 active:opacity-70"
+            className="shrink grow py-1 active:opacity-70"
           >
-            {isSelected && (
-              <View
-                style={RAISED_SHADOW}
-                className="absolute bottom-1 left-0 right-0 top-1 rounded-[11px] bg-surface"
-              />
-            )}
-            {segment.icon && <Icon icon={segment.icon} size={18} color={color} />}
-            <Text variant="smallStrong" color={color} className="shrink text-center">
-              {segment.label}
-            </Text>
+            <View
+              style={isSelected ? RAISED_SHADOW : undefined}
+              className={clsx(
+                "min-h-10 grow flex-row items-center justify-center gap-2 rounded-[11px] px-2",
+                isSelected && "bg-raised",
+              )}
+            >
+              {segment.icon && <Icon icon={segment.icon} size={18} color={color} />}
+              <Text variant="smallStrong" color={color} className="shrink text-center">
+                {segment.label}
+              </Text>
+            </View>
           </Pressable>
         );
       })}

@@ -42,7 +42,7 @@ export function NotificationToggleRow(): ReactNode {
     <ListRow
       icon={Bell}
       title={TITLE}
-      subtitle="Updates on your orders, never adverts"
+      subtitle="Order updates, never adverts"
       trailing={
         <Toggle
           label={TITLE}
