@@ -1,52 +1,44 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-} from "@gorhom/bottom-sheet";
-import { Portal } from "@gorhom/portal";
-import X from "lucide-react-native/icons/x";
-import { useEffect, type ReactNode } from "react";
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
-import Animated, { FadeOut } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { IconButton } from "./IconButton";
-import { Text } from "./Text";
-import { MOTION_DURATION_MS } from "./theme";
+import { Portal, PortalProvider } from "@gorhom/portal";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useEffect, useId, useState, type ReactNode } from "react";
+import { BackHandler, Keyboard, Platform, View } from "react-native";
+import { create } from "zustand";
+import { SheetPanel, type SheetProps } from "./SheetPanel";
+import { hideToast } from "./Toast";
 
-const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
-const VERTICAL_MARGIN = 16;
+const useSheetStore = create(() => ({ openSheetCount: 0 }));
 
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+function changeOpenSheetCount(difference: number): void {
+  useSheetStore.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount + difference }));
+}
+
+/** Renders every `Sheet` above `children`, and hides `children` from screen readers meanwhile. */
+export function SheetHost({ children }: { children: ReactNode }): ReactNode {
+  const hasOpenSheet = useSheetStore(({ openSheetCount }) => openSheetCount > 0);
   return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel="Dismiss"
-    />
+    <PortalProvider>
+      <View
+        // Otherwise view flattening would detach the native navigator whenever these props change.
+        collapsable={false}
+        accessibilityElementsHidden={hasOpenSheet}
+        importantForAccessibility={hasOpenSheet ? "no-hide-descendants" : "auto"}
+        className="flex-1"
+      >
+        {children}
+      </View>
+    </PortalProvider>
   );
 }
 
-function Background({ style }: BottomSheetBackgroundProps): ReactNode {
-  return <View style={style} className="rounded-t-3xl bg-surface" />;
-}
+function ModalSheet(props: SheetProps): ReactNode {
+  const { onClose } = props;
 
-function Handle(): ReactNode {
-  return <View className="my-2 h-1 w-10 self-center rounded-full bg-outline" />;
-}
-
-type Props = { title: string; onClose(): void; children: ReactNode };
-
-/**
- * A bottom sheet that is open while it is mounted: `{isOpen && <Sheet … />}`.
- * `children` render above the navigator, so they cannot use a screen's navigation hooks.
- */
-export function Sheet({ title, onClose, children }: Props): ReactNode {
-  const insets = useSafeAreaInsets();
-  const topInset = insets.top + VERTICAL_MARGIN;
-
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    hideToast();
+    changeOpenSheetCount(1);
+    return () => changeOpenSheetCount(-1);
+  }, []);
 
   useEffect(() => {
     if (Platform.OS !== "android") return;
@@ -57,43 +49,28 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
     return () => subscription.remove();
   }, [onClose]);
 
+  // Portal adds no key, so a sheet that replaces a dismissed one would inherit its closed state.
+  const panelKey = useId();
   return (
     <Portal>
-      <Animated.View exiting={FadeOut.duration(MOTION_DURATION_MS)} style={StyleSheet.absoluteFill}>
-        <BottomSheet
-          onClose={onClose}
-          enablePanDownToClose
-          overDragResistanceFactor={0}
-          topInset={topInset}
-          keyboardBlurBehavior="restore"
-          animationConfigs={ANIMATION_CONFIG}
-          backdropComponent={Backdrop}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View
-              role="dialog"
-              aria-modal
-              aria-label={title}
-              onAccessibilityEscape={onClose}
-              className="w-full max-w-2xl gap-4 self-center px-4"
-              style={{ paddingBottom: insets.bottom + VERTICAL_MARGIN }}
-            >
-              <View className="-mb-2 flex-row items-center gap-3">
-                <Text role="heading" variant="heading" className="flex-1">
-                  {title}
-                </Text>
-                <IconButton icon={X} label="Close" size="compact" onPress={onClose} />
-              </View>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </Animated.View>
+      <SheetPanel key={panelKey} {...props} />
     </Portal>
   );
+}
+
+/**
+ * A bottom sheet that is open while it is mounted: `{isOpen && <Sheet … />}`.
+ * `children` render above the navigator, so they cannot use a screen's navigation hooks. They also
+ * update one commit late, so the state of a text field must live in a component inside the sheet.
+ */
+export function Sheet(props: SheetProps): ReactNode {
+  // A notification or a link can open another screen, which the sheet must not cover.
+  const [hasLostFocus, setHasLostFocus] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      setHasLostFocus(false);
+      return () => setHasLostFocus(true);
+    }, []),
+  );
+  return hasLostFocus ? null : <ModalSheet {...props} />;
 }

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { FadeInUp, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
@@ -16,12 +17,12 @@ type Toast = { message: string; action?: Action };
 
 const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
-/** Shows a brief message over every screen. `action` is typically Undo. */
+/** Shows a brief message over every screen and sheet. `action` is typically Undo. */
 export function showToast(message: string, action?: Action): void {
   useToastStore.setState({ toast: { message, action } });
 }
 
-function hideToast(): void {
+export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
@@ -43,7 +44,10 @@ export function ToastHost(): ReactNode {
   }
 
   return (
-    <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
       {toast && (
         <Animated.View
           entering={FadeInUp.duration(MOTION_DURATION_MS)}
@@ -64,7 +68,7 @@ export function ToastHost(): ReactNode {
           </View>
         </Animated.View>
       )}
-    </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -26,7 +26,7 @@ export { Scrim } from "./Scrim";
 export { SearchField } from "./SearchField";
 export { Section } from "./Section";
 export { SegmentedControl } from "./SegmentedControl";
-export { Sheet } from "./Sheet";
+export { Sheet, SheetHost } from "./Sheet";
 export { CardListSkeleton, Skeleton, SkeletonBlock } from "./Skeleton";
 export { Stepper } from "./Stepper";
 export { TabBar, type TabDefinition } from "./TabBar";

@@ -1,6 +1,5 @@
 import { QueryProvider } from "@/providers";
-import { ToastHost } from "@/ui";
-import { PortalProvider } from "@gorhom/portal";
+import { SheetHost, ToastHost } from "@/ui";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -15,10 +14,10 @@ export function RootLayout(): ReactNode {
         <StatusBar style="auto" />
         <QueryProvider>
           <StartupGate>
-            <PortalProvider>
+            <SheetHost>
               <RootNavigator />
-              <ToastHost />
-            </PortalProvider>
+            </SheetHost>
+            <ToastHost />
           </StartupGate>
         </QueryProvider>
       </KeyboardProvider>
