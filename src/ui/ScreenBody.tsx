@@ -25,7 +25,7 @@ export function ScreenBody({
   onRefresh,
   isEdgeToEdge = false,
 }: Props): ReactNode {
-  const { bottom: bottomInset } = useSafeAreaInsets();
+  const { top: topInset, bottom: bottomInset } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const refreshProps = usePullToRefresh(onRefresh);
 
@@ -35,7 +35,11 @@ export function ScreenBody({
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottomInset }}
-        refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+        refreshControl={
+          onRefresh && (
+            <RefreshControl {...refreshProps} progressViewOffset={isEdgeToEdge ? topInset : 0} />
+          )
+        }
         tabIndex={0}
       >
         <View className={clsx("grow gap-4 pb-6", !isEdgeToEdge && "px-4 pt-1")}>{children}</View>

@@ -20,7 +20,7 @@ export function TabBar({ tabs, state, navigation, insets }: Props): ReactNode {
     <View
       role="tablist"
       className="flex-row border-t border-border bg-background"
-      style={{ paddingBottom: insets.bottom }}
+      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       {tabs.map(({ routeName, label, icon }) => {
         const isSelected = state.routes[state.index]?.name === routeName;

@@ -9,12 +9,14 @@ import {
   type TextInputProps,
 } from "react-native";
 import { MAX_FONT_SCALE, Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 
 // Sets no line height: iOS misaligns the text of an input that has one.
 export const TEXT_INPUT_CLASS =
   "min-w-0 flex-1 py-3 font-regular text-[16px] text-foreground placeholder:text-muted web:outline-none";
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" variant="small" color="danger">

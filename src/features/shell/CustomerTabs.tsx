@@ -1,10 +1,10 @@
-import { TabBar, type TabDefinition } from "@/ui";
-import { Tabs } from "expo-router/js-tabs";
+import type { TabDefinition } from "@/ui";
 import CircleUserRound from "lucide-react-native/icons/circle-user-round";
 import House from "lucide-react-native/icons/house";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import Soup from "lucide-react-native/icons/soup";
 import type { ReactNode } from "react";
+import { TabNavigator } from "./components/TabNavigator";
 
 const TABS: TabDefinition[] = [
   { routeName: "index", label: "Home", icon: House },
@@ -14,10 +14,5 @@ const TABS: TabDefinition[] = [
 ];
 
 export function CustomerTabs(): ReactNode {
-  return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} tabs={TABS} />}
-    />
-  );
+  return <TabNavigator tabs={TABS} />;
 }

@@ -1,11 +1,11 @@
 import { useSession } from "@/stores";
-import { TabBar, type TabDefinition } from "@/ui";
-import { Tabs } from "expo-router/js-tabs";
+import type { TabDefinition } from "@/ui";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Settings from "lucide-react-native/icons/settings";
 import Soup from "lucide-react-native/icons/soup";
 import type { ReactNode } from "react";
+import { TabNavigator } from "./components/TabNavigator";
 
 const MANAGER_TABS: TabDefinition[] = [
   { routeName: "index", label: "Orders", icon: ClipboardList },
@@ -17,10 +17,5 @@ const STAFF_TABS = MANAGER_TABS.filter(({ routeName }) => routeName !== "sales-r
 
 export function StaffTabs(): ReactNode {
   const tabs = useSession()?.role === "manager" ? MANAGER_TABS : STAFF_TABS;
-  return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
-    />
-  );
+  return <TabNavigator tabs={tabs} />;
 }

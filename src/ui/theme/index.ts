@@ -11,7 +11,12 @@ export const RAISED_SHADOW = { boxShadow: "0 1px 4px rgba(12, 10, 9, 0.12)" };
 
 // One listener serves every text and icon, where `useColorScheme` would add one for each.
 const useAppearanceStore = create(() => ({ colorScheme: Appearance.getColorScheme() }));
-Appearance.addChangeListener(({ colorScheme }) => useAppearanceStore.setState({ colorScheme }));
+Appearance.addChangeListener(({ colorScheme }) => {
+  // A resuming app can report "unspecified". NativeWind then keeps its scheme, and both must agree.
+  if (colorScheme === "light" || colorScheme === "dark") {
+    useAppearanceStore.setState({ colorScheme });
+  }
+});
 
 /** Returns the colour values, for the props that do not take a class name. */
 export function useColors(): Record<ColorToken, string> {

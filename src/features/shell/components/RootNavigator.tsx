@@ -14,7 +14,10 @@ export function RootNavigator(): ReactNode {
   // No screen is a native modal: on iOS it would cover the sheets and toasts.
   return (
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false }}>
+        {/* An accidental swipe on iOS would leave staff mode and stop the order alert. */}
+        <Stack.Screen name="staff" options={{ gestureEnabled: false }} />
+      </Stack>
     </ThemeProvider>
   );
 }
