@@ -14,7 +14,7 @@ export function registerCleanup(cleanUp: () => unknown): void {
 }
 
 /** Runs every registered cleanup callback, then exits. */
-export async function shutDown(exitCode: number): Promise<void> {
+async function shutDown(exitCode: number): Promise<void> {
   if (isShuttingDown) return;
   isShuttingDown = true;
   await Promise.allSettled(cleanupCallbacks.map(async (cleanUp) => cleanUp()));

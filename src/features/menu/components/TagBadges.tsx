@@ -6,7 +6,7 @@ import Leaf from "lucide-react-native/icons/leaf";
 import Nut from "lucide-react-native/icons/nut";
 import type { ReactNode } from "react";
 
-export const TAG_DISPLAY: Record<MenuTag, { label: string; tone: Tone; icon: LucideIcon }> = {
+const TAG_DISPLAY: Record<MenuTag, { label: string; tone: Tone; icon: LucideIcon }> = {
   vegan: { label: "Vegan", tone: "success", icon: Leaf },
   vegetarian: { label: "Vegetarian", tone: "success", icon: Leaf },
   spicy: { label: "Spicy", tone: "danger", icon: Flame },
