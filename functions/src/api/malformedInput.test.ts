@@ -1,10 +1,15 @@
 import fc from "fast-check";
 import { CALL_NAMES, createCallSampler } from "../../../dev/testing/call-samples";
+import { listOutcomes } from "../../../dev/testing/listOutcomes";
 import { setUpTestBackend } from "../../../dev/testing/setUpTestBackend";
+
+jest.mock("firebase-functions/logger");
 
 const backend = setUpTestBackend();
 
 const MUTATIONS_PER_CALL = 40;
+/** After a success, these calls would refuse every later mutation of the same sample unread. */
+const SINGLE_USE_CALLS = ["deleteAccount", "placeOrder", "saveMenuItem"];
 const MALFORMED_VALUES = [
   undefined,
   null,
@@ -61,15 +66,19 @@ function sampleMutations(input) {
 
 test.each(CALL_NAMES)("%s accepts or clearly refuses malformed input", async (callName) => {
   const sampler = await createCallSampler(backend);
-  const { input, sendCall } = await sampler.prepareCall(callName);
+  let sample = await sampler.prepareCall(callName);
 
   const failures = [];
-  for (const { path, value } of sampleMutations(input)) {
-    await sendCall(replaceAtPath(input, path, value)).catch(({ errorCode }) => {
-      if (["internal", "unreachable", "timeout"].includes(errorCode)) {
-        failures.push(`${errorCode}: ${path.join(".")}=${JSON.stringify(value)?.slice(0, 40)}`);
-      }
-    });
+  for (const { path, value } of sampleMutations(sample.input)) {
+    const [outcome] = await listOutcomes([
+      sample.sendCall(replaceAtPath(sample.input, path, value)),
+    ]);
+    if (["internal", "unreachable", "timeout"].includes(outcome)) {
+      failures.push(`${outcome}: ${path.join(".")}=${JSON.stringify(value)?.slice(0, 40)}`);
+    }
+    if (outcome === "success" && SINGLE_USE_CALLS.includes(callName)) {
+      sample = await sampler.prepareCall(callName);
+    }
   }
 
   expect(failures).toEqual([]);
