@@ -1,8 +1,8 @@
 import type { FeatureKind } from "../../scripts/import-area/map/mapFeatures";
 import type { Offset } from "./townPlan";
 
-export type Route = { kind: FeatureKind; name?: string; controlPoints: Offset[] };
-export type OpenSpace = { kind: FeatureKind; name?: string; centre: Offset; radiusM: number };
+type Route = { kind: FeatureKind; name?: string; controlPoints: Offset[] };
+type OpenSpace = { kind: FeatureKind; name?: string; centre: Offset; radiusM: number };
 
 /** `path` lists "east,north" offsets in metres. */
 function createRoute(kind: FeatureKind, name: string | undefined, path: string): Route {

@@ -12,7 +12,7 @@ const MAX_INSTANCE_COUNT = 5;
 /** During a gateway outage, reconciliation waits for a timeout on every unsettled order. */
 const SCHEDULED_TIMEOUT_SECONDS = 180;
 
-export type CloudFunctions = {
+type CloudFunctions = {
   api: HttpsFunction;
   photos: HttpsFunction;
   reconcileOrders: ScheduleFunction;

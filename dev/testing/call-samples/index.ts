@@ -18,7 +18,7 @@ type CallSample = {
   sendCall(input: unknown): Promise<unknown>;
 };
 
-export type CallSampler = { prepareCall(callName: CallName): Promise<CallSample> };
+type CallSampler = { prepareCall(callName: CallName): Promise<CallSample> };
 
 /** Seeds the demo shop into `backend`, and returns a source of valid samples for every call. */
 export async function createCallSampler(backend: TestBackend): Promise<CallSampler> {

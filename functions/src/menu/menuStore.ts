@@ -67,7 +67,7 @@ function generateVersion(): number {
   return randomInt(2 ** 47);
 }
 
-export type CategoryWrites = { savedCategories: Category[]; deletedCategoryIds?: string[] };
+type CategoryWrites = { savedCategories: Category[]; deletedCategoryIds?: string[] };
 
 /** Writes categories with new versions, and the manifest, so that the two always agree. */
 export function writeCategories(

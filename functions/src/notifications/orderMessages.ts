@@ -1,3 +1,4 @@
+import { describeTermination, needsCancellationAlert } from "@/domain/board";
 import { getEta, isOrderTerminated, type Order, type TerminationCause } from "@/domain/orders";
 import {
   describeOrderStatus,
@@ -22,7 +23,7 @@ export type ChangeContext = {
 };
 
 /** Shows on a lock screen, so it holds no personal details and no free text. */
-export type PushText = Pick<PushMessage, "title" | "body">;
+type PushText = Pick<PushMessage, "title" | "body">;
 
 /** Names the date instead of "tomorrow", because a message can be read on a later day. */
 function formatMessageTime(
@@ -92,12 +93,9 @@ function createNewOrderText(change: ChangeContext): PushText {
   return { title: `New order ${order.number}`, body: details.join(" · ") };
 }
 
-/** A rejection and a no-show are absent: they leave the kitchen nothing to stop. */
-const STAFF_CANCELLATION_BODIES: Partial<Record<TerminationCause, string>> = {
-  customer_cancellation: "The customer cancelled it.",
-  staff_cancellation: "The shop cancelled it. Stop cooking it.",
-  capture_failure: "The card payment failed. Don't cook it.",
-  acceptance_timeout: "Nobody answered it in time.",
+const KITCHEN_INSTRUCTIONS: Partial<Record<TerminationCause, string>> = {
+  staff_cancellation: "Stop cooking it.",
+  capture_failure: "Don't cook it.",
 };
 
 /** Returns null unless the change is a new or cancelled order. */
@@ -105,7 +103,8 @@ export function createStaffText(change: ChangeContext): PushText | null {
   const { previousOrder, order } = change;
   if (!previousOrder?.placedAt) return createNewOrderText(change);
   if (previousOrder.terminationCause || !order.terminationCause) return null;
+  if (!needsCancellationAlert(order)) return null;
 
-  const body = STAFF_CANCELLATION_BODIES[order.terminationCause];
-  return body ? { title: `Order ${order.number} cancelled`, body } : null;
+  const sentences = [describeTermination(order), KITCHEN_INSTRUCTIONS[order.terminationCause]];
+  return { title: `Order ${order.number} cancelled`, body: sentences.filter(Boolean).join(" ") };
 }

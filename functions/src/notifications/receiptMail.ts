@@ -4,6 +4,7 @@ import {
   type Receipt,
   type ReceiptRow,
 } from "@/domain/receipts";
+import type { Mail } from "../mail/mailer";
 import { describeEta, type ChangeContext } from "./orderMessages";
 import { renderReceiptHtml, type ReceiptHeading } from "./receiptHtml";
 
@@ -26,11 +27,7 @@ function renderReceiptText({ title, subtitle }: ReceiptHeading, receipt: Receipt
   return paragraphs.map((lines) => lines.filter(Boolean).join("\n")).join("\n\n");
 }
 
-export function createReceiptMail(change: ChangeContext): {
-  subject: string;
-  text: string;
-  html: string;
-} {
+export function createReceiptMail(change: ChangeContext): Omit<Mail, "to"> {
   const { order, settings } = change;
   const receipt = createReceipt(order, settings);
   const heading = {

@@ -12,8 +12,8 @@ import { logError } from "../logging";
 import { attemptPaymentSync, syncPayment } from "../payments/syncPayment";
 import { readSettings } from "../settings/settingsStore";
 import { getOrderCollection, queryOrdersInPhase, readOrder } from "./orderStore";
-import type { StoredOrder } from "./storedOrder";
 import { commitOrderUpdate, transitionOrder } from "./orderUpdates";
+import type { StoredOrder } from "./storedOrder";
 
 const RECONCILIATION_CONCURRENCY = 20;
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 /** In ascending order of privilege. */
-export const ROLES = ["customer", "staff", "manager"] as const;
+const ROLES = ["customer", "staff", "manager"] as const;
 export const roleSchema = z.enum(ROLES);
 export type Role = z.infer<typeof roleSchema>;
 

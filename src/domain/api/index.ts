@@ -1,3 +1,3 @@
-export type { CallDefinition, CallDefinitions } from "./callDefinition";
+export type { CallDefinition } from "./callDefinition";
 export * from "./contract";
 export * from "./errors";

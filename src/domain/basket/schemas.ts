@@ -4,7 +4,7 @@ import { LIMITS } from "../limits";
 
 export const BASKET_FULL_MESSAGE = `A basket holds at most ${LIMITS.basketLineCount} lines.`;
 
-export const basketLineSchema = z.object({
+const basketLineSchema = z.object({
   itemId: idSchema,
   /** A platter repeats an option id once for each slot that its dish fills. */
   optionIds: z

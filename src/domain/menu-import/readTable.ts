@@ -15,7 +15,7 @@ export type Header = {
   columnIndexes: Map<ImportField, number>;
 };
 
-export type TableRow = { rowNumber: number; cells: string[] };
+type TableRow = { rowNumber: number; cells: string[] };
 
 export function isColumnImported({ columnIndexes }: Header, columnIndex: number): boolean {
   return [...columnIndexes.values()].includes(columnIndex);

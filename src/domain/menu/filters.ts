@@ -7,7 +7,7 @@ import { getOptionAllergens, getSelectionAllergens } from "./selectionAllergens"
 
 export type Diet = "any" | "vegetarian" | "vegan";
 
-export type DietaryFilter = { diet: Diet; excludedAllergens: Allergen[] };
+type DietaryFilter = { diet: Diet; excludedAllergens: Allergen[] };
 
 /** Keeps the items that pass `isIncluded`, and the categories that still have any. */
 function filterItems(

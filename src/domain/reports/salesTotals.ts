@@ -1,25 +1,23 @@
 import { sumBy } from "../collections";
-import { isOrderTerminated, type Order } from "../orders";
+import { canMarkCashPaid, isOrderTerminated, type Order } from "../orders";
 import type { SalesTotals } from "./schemas";
 
 /** Returns what one order contributes. The screen and the export both add up these values. */
 export function calculateOrderSales(order: Order): SalesTotals {
-  const { status, paymentStatus, paymentMethod, totalPence, refundedPence } = order;
+  const { paymentStatus, paymentMethod, totalPence, refundedPence } = order;
   const isNoShow = order.terminationCause === "no_show";
   const isCancelled = isOrderTerminated(order) && !isNoShow;
   const wasPaid = paymentStatus === "paid" || paymentStatus === "refunded";
   const revenuePence = wasPaid ? totalPence - refundedPence : 0;
   // `paymentStatus` stays `paid` until the gateway confirms a refund, so the amounts decide.
   const isFullyRefunded = refundedPence > 0 && revenuePence === 0;
-  const isCashDue =
-    paymentStatus === "cash_due" && status !== "placed" && !isOrderTerminated(order);
 
   return {
     orderCount: wasPaid && !isCancelled && !isFullyRefunded ? 1 : 0,
     cardPence: paymentMethod === "cash" ? 0 : revenuePence,
     cashPence: paymentMethod === "cash" ? revenuePence : 0,
     refundedPence,
-    cashDuePence: isCashDue ? totalPence : 0,
+    cashDuePence: canMarkCashPaid(order) ? totalPence : 0,
     noShowCount: isNoShow ? 1 : 0,
     cancelledCount: isCancelled ? 1 : 0,
   };
