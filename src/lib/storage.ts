@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
 
 /** The format of every value on the device. A new version needs a migration for the basket. */
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 /** Returns null when the value is missing, damaged or in another format version. */
 export async function readStoredValue<Value>(

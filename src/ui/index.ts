@@ -6,7 +6,7 @@ export { Chip, ChipGroup } from "./Chip";
 export { Checkbox, ChoiceRow } from "./Choice";
 export { ConfirmationSheet } from "./ConfirmationSheet";
 export { ConnectivityBanner } from "./ConnectivityBanner";
-export { EmptyState, ErrorState } from "./EmptyState";
+export { EmptyState } from "./EmptyState";
 export { FormNumberField } from "./FormNumberField";
 export { FormTextField } from "./FormTextField";
 export { playSuccessHaptic, playTapHaptic } from "./haptics";

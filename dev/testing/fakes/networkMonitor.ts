@@ -1,7 +1,7 @@
 import type { NetworkMonitor } from "@/services/networkMonitor";
 import { createStore } from "zustand";
 
-export type FakeNetworkMonitor = NetworkMonitor & { setConnected(isConnected: boolean): void };
+type FakeNetworkMonitor = NetworkMonitor & { setConnected(isConnected: boolean): void };
 
 export function createFakeNetworkMonitor(isInitiallyConnected = true): FakeNetworkMonitor {
   const connection = createStore<boolean>(() => isInitiallyConnected);

@@ -10,7 +10,7 @@ type Options = {
   launchTarget?: PushTarget;
 };
 
-export type FakePushNotifications = PushNotifications & {
+type FakePushNotifications = PushNotifications & {
   replaceToken(token: string): void;
   tapNotification(target: PushTarget): void;
 };

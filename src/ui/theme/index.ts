@@ -4,7 +4,6 @@ import tokens from "./tokens.json";
 
 export type ColorToken = keyof typeof tokens.colors.light;
 
-export const FONT_FAMILIES = tokens.fontFamily;
 export const MOTION_DURATION_MS = 200;
 export const FLOATING_SHADOW = { boxShadow: "0 4px 16px rgba(12, 10, 9, 0.18)" };
 export const RAISED_SHADOW = { boxShadow: "0 1px 4px rgba(12, 10, 9, 0.12)" };
