@@ -29,7 +29,8 @@ export function UnsavedChangesGuard({ hasChanges, isFinished, fallbackHref }: Pr
       message="What you've entered here hasn't been saved."
       confirmLabel="Discard changes"
       cancelLabel="Keep editing"
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      // `source` defaults to this route, and a parent stack ignores an action from an unknown route.
+      onConfirm={() => navigation.dispatch({ source: undefined, ...blockedAction })}
       onClose={() => setBlockedAction(null)}
     />
   );
