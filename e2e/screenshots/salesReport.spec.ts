@@ -1,13 +1,13 @@
 import { seedPastOrders } from "../../dev/seed/pastOrders";
 import { buildOrder, buildOrderLine, buildSettings } from "../../dev/testing/builders";
 import { writeOrders } from "../../dev/testing/orderSetup";
-import { captureScreen, presetSession, seedDemoPhotos, test } from "../support";
+import { captureScreen, seedDemoPhotos, test } from "../support";
+import { openBoard } from "../support/board";
+import { captureLoadingAndError } from "../support/staffCapture";
 
-test.beforeEach(async ({ page, backend }) => {
-  await presetSession(page, await backend.createUser("manager"));
-});
+const path = "/staff/sales-report";
 
-test("takings for each period", async ({ page, backend }) => {
+test("each period", async ({ page, backend }) => {
   const now = new Date("2027-01-15T23:50Z");
   backend.clock.setNow(now);
   await seedDemoPhotos(backend);
@@ -16,7 +16,7 @@ test("takings for each period", async ({ page, backend }) => {
     now,
     customerUserId: "user-1",
   });
-  await page.goto("/staff/sales-report");
+  await openBoard(page, backend, { role: "manager", path });
   await page.getByText("Best sellers").waitFor();
   await captureScreen(page, "takings-week", { includesTablet: true });
   await page.getByRole("button", { name: "Day by day" }).click();
@@ -32,17 +32,11 @@ test("takings for each period", async ({ page, backend }) => {
   await captureScreen(page, "takings-today");
 });
 
-test("takings while loading, failing, empty and offline", async ({ page, backend }) => {
-  await page.route("**/api/getSalesReport", () => undefined);
-  await page.goto("/staff/sales-report");
-  await page.getByRole("heading", { name: "Takings" }).waitFor();
-  await captureScreen(page, "takings-loading");
-  await page.route("**/api/getSalesReport", (route) => route.abort());
-  await page.getByRole("radio", { name: "Today" }).click();
-  await page.getByText("We couldn't load your takings").waitFor();
-  await captureScreen(page, "takings-error");
-  await page.unrouteAll();
-  await page.getByRole("radio", { name: "30 days" }).click();
+test("loading and error", ({ page, backend }) =>
+  captureLoadingAndError(page, backend, { name: "takings", path, callName: "getSalesReport" }));
+
+test("empty, then offline with long text", async ({ page, backend }) => {
+  await openBoard(page, backend, { role: "manager", path });
   await page.getByText("No takings yet").waitFor();
   await captureScreen(page, "takings-empty");
 
@@ -58,5 +52,6 @@ test("takings while loading, failing, empty and offline", async ({ page, backend
   await page.reload();
   await page.getByText("Best sellers").waitFor();
   await page.context().setOffline(true);
+  await page.getByText("Not receiving orders").waitFor();
   await captureScreen(page, "takings-offline-long-text");
 });

@@ -41,6 +41,7 @@ test("dishes", async ({ page, backend, context }) => {
   await captureStaffScreen(page, "staff-menu-delete-dish", "Sharing Platter will");
   await pressButtons(page, "Keep it");
   await context.setOffline(true);
+  await page.getByText("Not receiving orders").waitFor();
   await page.getByRole("textbox", { name: "Search dishes" }).fill("pizza");
   await captureStaffScreen(page, "staff-menu-offline-no-match", "No dishes match");
 });

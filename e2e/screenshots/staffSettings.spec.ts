@@ -1,57 +1,55 @@
 import { DEMO_CATEGORIES } from "../../dev/seed/demoShop";
 import { buildSettings } from "../../dev/testing/builders";
 import { generateEmailAddress } from "../../dev/testing/testBackend";
-import { captureScreen, presetSession, test } from "../support";
-import { pressButtons } from "../support/staffMenu";
+import { captureScreen, test } from "../support";
+import { pressButtons } from "../support/actions";
+import { openBoard } from "../support/board";
+import { captureLoadingAndError } from "../support/staffCapture";
 
-test.beforeEach(async ({ page, backend }) => {
-  await presetSession(page, await backend.createUser("manager"));
-});
-
-test("settings and pause", async ({ page }) => {
-  await page.goto("/staff/settings");
+test("settings and pause", async ({ page, backend }) => {
+  await openBoard(page, backend, { role: "manager", path: "/staff/settings" });
   await page.getByText("Your shop", { exact: true }).waitFor();
   await captureScreen(page, "settings-content", { includesTablet: true });
   await pressButtons(page, "Pause");
   await captureScreen(page, "settings-pause");
   await pressButtons(page, "Pause orders");
-  await pressButtons(page, "Resume");
+  await page.getByRole("dialog").waitFor({ state: "detached" });
   await captureScreen(page, "settings-paused");
-  await pressButtons(page, "Close");
   await pressButtons(page, /^Kitchen/);
   await page.getByLabel("Preparation time").fill("0");
   await pressButtons(page, "Save");
   await captureScreen(page, "settings-kitchen-invalid");
   await page.getByLabel("Preparation time").fill("25");
   await page.context().setOffline(true);
+  await page.getByText("Not receiving orders").waitFor();
   await pressButtons(page, "Save");
   await captureScreen(page, "settings-kitchen-offline");
 });
 
-test("settings for staff", async ({ secondPage, backend }) => {
-  await presetSession(secondPage, await backend.createUser("staff"));
+test("settings for staff", async ({ page, backend }) => {
   backend.clock.setNow("2027-01-15T12:00Z");
-  await secondPage.route("**/api/getSettings", (route) => route.abort());
-  await secondPage.goto("/staff/settings");
-  await secondPage.getByText("We couldn't load your settings").waitFor();
-  await captureScreen(secondPage, "settings-error");
-  await secondPage.unrouteAll();
-  await secondPage.getByText("Until 17:00", { exact: true }).waitFor();
-  await captureScreen(secondPage, "settings-staff-closed");
+  await openBoard(page, backend, { path: "/staff/settings" });
+  await page.getByText("Until 17:00", { exact: true }).waitFor();
+  await captureScreen(page, "settings-staff-closed");
 });
 
-test("hours, delivery and closed dates", async ({ page }) => {
-  await page.goto("/staff/settings");
-  await pressButtons(page, /^Opening hours/);
-  await pressButtons(page, "Add hours on Monday");
+for (const target of [
+  { name: "settings", path: "/staff/settings", callName: "getSettings" },
+  { name: "settings-team", path: "/staff/manage/team", callName: "listTeam" },
+]) {
+  test(`${target.name} loading and error`, ({ page, backend }) =>
+    captureLoadingAndError(page, backend, target));
+}
+
+test("hours, delivery and closed dates", async ({ page, backend }) => {
+  await openBoard(page, backend, { role: "manager", path: "/staff/settings" });
+  await pressButtons(page, /^Opening hours/, "Add hours on Monday");
   await page.getByRole("switch", { name: "Open on Tuesday" }).click();
   await captureScreen(page, "settings-hours");
-  await pressButtons(page, "Save");
-  await pressButtons(page, /^Delivery/);
+  await pressButtons(page, "Save", /^Delivery/);
   await page.getByText("Opening hours saved").waitFor({ state: "detached" });
   await captureScreen(page, "settings-delivery", { includesTablet: true });
-  await pressButtons(page, "Back");
-  await pressButtons(page, /^Closed dates/);
+  await pressButtons(page, "Back", /^Closed dates/);
   await captureScreen(page, "settings-closed-dates-empty");
   await pressButtons(page, "Add closed dates");
   await page.getByLabel("First day").fill("2027-02-06");
@@ -65,7 +63,7 @@ test("hours, delivery and closed dates", async ({ page }) => {
 test("team", async ({ page, backend }) => {
   const staff = await backend.createUser("staff");
   await staff.api.call("updateProfile", { name: "Mei Chen" });
-  await page.goto("/staff/manage/team");
+  await openBoard(page, backend, { role: "manager", path: "/staff/manage/team" });
   await pressButtons(page, "Add someone");
   await page.getByLabel("Email address").fill(generateEmailAddress("alexandria.featherstonehaugh"));
   await captureScreen(page, "settings-team-add");
@@ -83,7 +81,7 @@ test.describe("with no shop data", () => {
 
   test("first run", async ({ page, backend }) => {
     backend.overrideDependencies({ paymentGateway: null, postcodeArea: null });
-    await page.goto("/staff/settings");
+    await openBoard(page, backend, { role: "manager", path: "/staff/settings" });
     await page.getByText("Set up your shop").waitFor();
     await captureScreen(page, "setup-reminder");
     await page.getByText("Back to the customer app").scrollIntoViewIfNeeded();

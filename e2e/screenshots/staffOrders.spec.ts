@@ -1,35 +1,16 @@
 import { buildScheduledOrder } from "../../dev/testing/boardOrders";
 import { placeTestOrder } from "../../dev/testing/orderSetup";
-import { captureScreen, expect, test } from "../support";
+import { expect, test } from "../support";
+import { pressButtons } from "../support/actions";
 import { getOrderCard, openBoard, openOrderDetail, selectColumn } from "../support/board";
+import { captureLoadingAndError, captureStaffScreen } from "../support/staffCapture";
 import { FINISHED_ORDERS, LIVE_ORDERS, LONG_TEXT_ORDER } from "./boardSamples";
 
 const orders = [...Object.values(LIVE_ORDERS), ...Object.values(FINISHED_ORDERS)];
 
-async function captureState(page, stateName, expectedText) {
-  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, `staff-orders-${stateName}`, { includesTablet: true });
-}
-
-async function captureLoadingAndError(page, { callName, statePrefix, openScreen }) {
-  const routes = [];
-  await page.route(`**/api/${callName}`, (route) => routes.push(route));
-  await openScreen();
-  await expect.poll(() => routes.length).toBeGreaterThan(0);
-  await captureState(page, `${statePrefix}-loading`, /^Order/);
-
-  await page.route(`**/api/${callName}`, (route) => route.abort());
-  await Promise.allSettled(routes.map((route) => route.abort()));
-  await captureState(page, `${statePrefix}-error`, "We couldn't load");
-}
-
-function clickButton(page, name) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
 test("board", async ({ page, backend }) => {
   await openBoard(page, backend, { orders, role: "manager" });
-  await captureState(page, "board", "Review allergy");
+  await captureStaffScreen(page, "staff-orders-board", "Review allergy");
   await page.setViewportSize({ width: 820, height: 1180 });
   await expect(getOrderCard(page, 139)).toBeVisible();
   await page.screenshot({
@@ -38,21 +19,21 @@ test("board", async ({ page, backend }) => {
   });
   await page.setViewportSize({ width: 390, height: 844 });
   await selectColumn(page, "Accepted");
-  await captureState(page, "accepted", "Mark ready");
-  await page.getByRole("button", { name: "2 scheduled" }).click();
-  await captureState(page, "scheduled", "Scheduled orders");
+  await captureStaffScreen(page, "staff-orders-accepted", "Mark ready");
+  await selectColumn(page, "New");
+  await pressButtons(page, /^2 scheduled/);
+  await captureStaffScreen(page, "staff-orders-scheduled", "Scheduled orders");
 });
 
 test("empty states and pause", async ({ page, backend }) => {
   await openBoard(page, backend);
-  await captureState(page, "empty", "No new orders");
-  await clickButton(page, "Pause");
-  await clickButton(page, "Pause orders");
-  await captureState(page, "paused", "Paused until");
-  await clickButton(page, "Order history");
-  await captureState(page, "history-empty", "No finished orders yet");
+  await captureStaffScreen(page, "staff-orders-empty", "No new orders");
+  await pressButtons(page, "Pause", "Pause orders");
+  await captureStaffScreen(page, "staff-orders-paused", "Paused until");
+  await pressButtons(page, "Order history");
+  await captureStaffScreen(page, "staff-orders-history-empty", "No finished orders yet");
   await page.goto("/staff/scheduled");
-  await captureState(page, "scheduled-empty", "Nothing scheduled");
+  await captureStaffScreen(page, "staff-orders-scheduled-empty", "Nothing scheduled");
 });
 
 test.describe("new shop", () => {
@@ -60,7 +41,7 @@ test.describe("new shop", () => {
 
   test("setup reminder", async ({ page, backend }) => {
     await openBoard(page, backend, { role: "manager" });
-    await captureState(page, "setup", "Set up your shop");
+    await captureStaffScreen(page, "staff-orders-setup", "Set up your shop");
   });
 });
 
@@ -71,40 +52,36 @@ test("alerts", async ({ page, backend, context }) => {
   const order = await placeTestOrder(backend, customer);
   await expect(getOrderCard(page, order.number)).toBeVisible();
   await customer.api.call("cancelOrder", { orderId: order.id });
-  await captureState(page, "alerts", "The customer cancelled it.");
+  await captureStaffScreen(page, "staff-orders-alerts", "The customer cancelled it.");
 
   await page.getByRole("button", { name: "Dismiss" }).first().click();
   await page.getByRole("button", { name: "Dismiss" }).click();
   await context.setOffline(true);
-  await captureState(page, "offline", "Not receiving orders");
+  await captureStaffScreen(page, "staff-orders-offline", "Not receiving orders");
 });
 
-for (const [statePrefix, callName, path] of [
+for (const [screenName, callName, path] of [
   ["board", "listLiveOrders", "/staff"],
   ["history", "listOrderHistory", "/staff/history"],
   ["detail", "getStaffOrder", `/staff/order/${FINISHED_ORDERS.collected.id}`],
 ]) {
-  test(`${statePrefix} loading and error`, ({ page, backend }) =>
-    captureLoadingAndError(page, {
-      callName,
-      statePrefix,
-      openScreen: () => openBoard(page, backend, { path }),
-    }));
+  test(`${screenName} loading and error`, ({ page, backend }) =>
+    captureLoadingAndError(page, backend, { name: `staff-orders-${screenName}`, path, callName }));
 }
 
 test("new order detail", async ({ page, backend }) => {
   await openBoard(page, backend, { orders });
   await openOrderDetail(page, 143);
-  await captureState(page, "detail-unacknowledged", "Tick the allergy box");
+  await captureStaffScreen(page, "staff-orders-detail-unacknowledged", "Tick the allergy box");
   await page.getByRole("checkbox").click();
-  await captureState(page, "detail-new", "Accept order");
+  await captureStaffScreen(page, "staff-orders-detail-new", "Accept order");
   await page.getByRole("radio", { name: "Other" }).click();
   await page.getByLabel("Minutes from now").fill("900");
-  await clickButton(page, "Accept order");
-  await captureState(page, "detail-other", "up to 240");
-  await clickButton(page, "Reject");
+  await pressButtons(page, "Accept order");
+  await captureStaffScreen(page, "staff-orders-detail-other", "up to 240");
+  await pressButtons(page, "Reject");
   await page.getByRole("radio", { name: "We're too busy" }).click();
-  await captureState(page, "reject", "Reject order 143?");
+  await captureStaffScreen(page, "staff-orders-reject", "Reject order 143?");
 });
 
 test("accepted order detail", async ({ page, backend, context }) => {
@@ -114,20 +91,20 @@ test("accepted order detail", async ({ page, backend, context }) => {
     role: "manager",
     path: `/staff/order/${order.id}`,
   });
-  await captureState(page, "detail-preparing", "Contains peanuts");
+  await captureStaffScreen(page, "staff-orders-detail-preparing", "Contains peanuts");
   for (const [buttonName, stateName, expectedText] of [
     ["Running late", "running-late", "Extra time"],
     ["Give a refund", "refund", "Amount to refund"],
     ["Cancel order", "cancel", "Cancel and refund"],
   ]) {
-    await clickButton(page, buttonName);
-    await captureState(page, stateName, expectedText);
-    await clickButton(page, "Close");
+    await pressButtons(page, buttonName);
+    await captureStaffScreen(page, `staff-orders-${stateName}`, expectedText);
+    await pressButtons(page, "Close");
   }
 
   const [ticketPage] = await Promise.all([
     context.waitForEvent("page"),
-    clickButton(page, "Print kitchen ticket"),
+    pressButtons(page, "Print kitchen ticket"),
   ]);
   await ticketPage.locator("body").screenshot({ path: "screenshots/staff-orders-ticket.png" });
 });
@@ -138,26 +115,26 @@ test("ready order detail", async ({ page, backend }) => {
     orders: [ready, awaitingCapture],
     path: `/staff/order/${ready.id}`,
   });
-  await captureState(page, "detail-ready", "Collected, not paid yet");
-  await clickButton(page, "No-show");
-  await captureState(page, "no-show", "Mark as no-show");
+  await captureStaffScreen(page, "staff-orders-detail-ready", "Collected, not paid yet");
+  await pressButtons(page, "No-show");
+  await captureStaffScreen(page, "staff-orders-no-show", "Mark as no-show");
   await page.goto(`/staff/order/${awaitingCapture.id}`);
-  await captureState(page, "detail-awaiting-capture", "Taking the payment.");
+  await captureStaffScreen(page, "staff-orders-detail-awaiting-capture", "Taking the payment.");
 });
 
 test("history", async ({ page, backend }) => {
   await openBoard(page, backend, { orders, path: "/staff/history" });
-  await captureState(page, "history", "Hannah");
+  await captureStaffScreen(page, "staff-orders-history", "Hannah");
   await page.getByLabel("Search by order number").fill("999");
-  await captureState(page, "history-no-match", "No order 999");
-  await clickButton(page, "Show all orders");
+  await captureStaffScreen(page, "staff-orders-history-no-match", "No order 999");
+  await pressButtons(page, "Show all orders");
   await page.getByRole("button", { name: "133 Tom" }).click();
-  await captureState(page, "detail-rejected", "The shop rejected it.");
+  await captureStaffScreen(page, "staff-orders-detail-rejected", "The shop rejected it.");
 });
 
 test("long text", async ({ page, backend }) => {
   await openBoard(page, backend, { orders: [LONG_TEXT_ORDER] });
-  await captureState(page, "long-text", "with notes");
+  await captureStaffScreen(page, "staff-orders-long-text", "with notes");
   await openOrderDetail(page, LONG_TEXT_ORDER.number);
-  await captureState(page, "detail-long-text", "Scheduled delivery");
+  await captureStaffScreen(page, "staff-orders-detail-long-text", "Scheduled delivery");
 });
