@@ -2,11 +2,8 @@ import { randomUUID } from "node:crypto";
 import { buildDemoLine } from "../dev/testing/demoOrders";
 import { generateEmailAddress } from "../dev/testing/testBackend";
 import { expect, presetBasket, presetSession, test } from "./support";
+import { pressButtons } from "./support/actions";
 import { signInByCode } from "./support/signIn";
-
-function getButton(scope, name) {
-  return scope.getByRole("button", { name, exact: true });
-}
 
 async function findStoredValues(page, values) {
   const storedText = await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
@@ -15,21 +12,21 @@ async function findStoredValues(page, values) {
 
 async function signInWithApple(page) {
   await page.goto("/account");
-  await getButton(page, "Sign in").click();
-  await getButton(page, "Continue with Apple").click();
+  await pressButtons(page, "Sign in");
+  await pressButtons(page, "Continue with Apple");
 }
 
 async function deleteAccount(page) {
-  await getButton(page, "Delete account").click();
-  await getButton(page, "Delete my account").click();
-  await getButton(page, "Delete for good").click();
+  await pressButtons(page, "Delete account");
+  await pressButtons(page, "Delete my account");
+  await pressButtons(page, "Delete for good");
   await expect(page.getByText("Your account has been deleted.", { exact: true })).toBeVisible();
 }
 
 test("signing in by code continues from the basket to Checkout", async ({ page, backend }) => {
   await presetBasket(page, { lines: [buildDemoLine("Har Gau")] });
   await page.goto("/basket");
-  await getButton(page, /^Checkout/).click();
+  await pressButtons(page, /^Checkout/);
 
   await signInByCode(page, backend, generateEmailAddress("sam"));
 
@@ -39,7 +36,7 @@ test("signing in by code continues from the basket to Checkout", async ({ page, 
 test("the session survives a reload", async ({ page, backend }) => {
   const email = generateEmailAddress("sam");
   await page.goto("/account");
-  await getButton(page, "Sign in").click();
+  await pressButtons(page, "Sign in");
   await signInByCode(page, backend, email);
   await expect(page).toHaveURL("/account");
 
@@ -51,7 +48,7 @@ test("the session survives a reload", async ({ page, backend }) => {
 test("signing in with Apple saves the name that Apple sends", async ({ page }) => {
   await signInWithApple(page);
 
-  await expect(getButton(page, /^Alex Appleseed/)).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Alex Appleseed/ })).toBeVisible();
 });
 
 test("a role granted while signed in opens staff mode", async ({ page, backend }) => {
@@ -62,9 +59,9 @@ test("a role granted while signed in opens staff mode", async ({ page, backend }
   await page.getByRole("button", { name: customer.email }).click();
 
   await manager.api.call("grantRole", { email: customer.email, role: "staff" });
-  await getButton(page, "Back").click();
+  await pressButtons(page, "Back");
 
-  await expect(getButton(page, /^Staff mode/)).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Staff mode/ })).toBeVisible();
 });
 
 test("signing out clears the account's data from the device", async ({ page, backend }) => {
@@ -81,7 +78,7 @@ test("signing out clears the account's data from the device", async ({ page, bac
   await presetSession(page, customer);
   await presetBasket(page, { lines: [{ ...buildDemoLine("Har Gau"), note: "Extra napkins" }] });
   await page.goto("/account");
-  await getButton(page, /^Addresses/).click();
+  await pressButtons(page, /^Addresses/);
   const personalValues = [
     customer.userId,
     customer.email,
@@ -91,12 +88,12 @@ test("signing out clears the account's data from the device", async ({ page, bac
     "Extra napkins",
   ];
   await expect.poll(() => findStoredValues(page, personalValues)).toEqual(personalValues);
-  await getButton(page, "Back").click();
+  await pressButtons(page, "Back");
 
-  await getButton(page, "Sign out").click();
-  await getButton(page.getByRole("dialog"), "Sign out").click();
+  await pressButtons(page, "Sign out");
+  await pressButtons(page.getByRole("dialog"), "Sign out");
 
-  await expect(getButton(page, "Sign in")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Sign in" })).toBeVisible();
   await expect.poll(() => findStoredValues(page, personalValues)).toEqual([]);
 });
 
@@ -129,7 +126,7 @@ test("an account deleted on another device is signed out", async ({ page, backen
     isAppleSignInAvailable: false,
     appleAuthorisationCode: null,
   });
-  await getButton(page, "Back").click();
+  await pressButtons(page, "Back");
   await page.getByRole("tab", { name: "Account" }).click();
 
   await expect(page.getByRole("heading", { name: "Sign in to order" })).toBeVisible();
