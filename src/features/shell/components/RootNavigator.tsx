@@ -4,11 +4,13 @@ import { useNotificationHandling } from "@/features/notifications";
 import { useColors } from "@/ui";
 import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import type { ReactNode } from "react";
+import { useStaffModeRetention } from "../hooks/useStaffModeRetention";
 
 export function RootNavigator(): ReactNode {
   useNotificationHandling();
   usePendingOrderRecovery();
   useQuoteBaselineRecording();
+  useStaffModeRetention();
   const { background } = useColors();
 
   // No screen is a native modal: on iOS it would cover the sheets and toasts.

@@ -1,0 +1,25 @@
+import { screen } from "@testing-library/react-native";
+import { renderApp } from "../../../dev/testing/renderApp";
+import { pressControl } from "../../../dev/testing/screenActions";
+
+test("a restart in staff mode returns to the board", async () => {
+  await renderApp("/staff", { role: "staff" });
+  await screen.findByText("No new orders");
+  screen.unmount();
+
+  await renderApp("/", { role: "staff" });
+
+  expect(await screen.findByText("No new orders")).toBeOnTheScreen();
+});
+
+test("a restart after leaving staff mode stays on Home", async () => {
+  await renderApp("/staff/settings", { role: "staff" });
+  await pressControl(/Back to the customer app/);
+  await screen.findByText("Hot from our wok");
+  screen.unmount();
+
+  await renderApp("/", { role: "staff" });
+  await screen.findByText("Menu coming soon");
+
+  expect(screen).toHavePathname("/");
+});
