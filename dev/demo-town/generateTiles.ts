@@ -39,12 +39,10 @@ function createTownFeatures(): TownFeature[] {
       name: STREET_NAMES[index % STREET_NAMES.length],
       lines: [street],
     })),
-    ...streets
-      .flat()
-      .map((position): TownFeature => ({
-        kind: "builtUp",
-        lines: [createOutline(position, FRONTAGE_RADIUS_M, generateRandom)],
-      })),
+    ...streets.flat().map((position): TownFeature => ({
+      kind: "builtUp",
+      lines: [createOutline(position, FRONTAGE_RADIUS_M, generateRandom)],
+    })),
     ...OPEN_SPACES.map(({ kind, name, centre, radiusM }) => ({
       kind,
       name,
