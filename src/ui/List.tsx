@@ -3,6 +3,9 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import { useLayoutEffect, useRef, type ReactNode, type Ref } from "react";
 import { View, type ViewProps } from "react-native";
 
+/** How far beyond the viewport rows are rendered, in points. */
+const DRAW_DISTANCE = 150;
+
 /**
  * A layout event can arrive after the data has shrunk, and FlashList then throws on the row's old
  * index (https://github.com/Shopify/flash-list/issues/2291). This cell calls only the handler of
@@ -23,5 +26,5 @@ function ListCell({ onLayout, ...props }: ViewProps): ReactNode {
 export function List<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactNode {
-  return <FlashList CellRendererComponent={ListCell} {...props} />;
+  return <FlashList drawDistance={DRAW_DISTANCE} CellRendererComponent={ListCell} {...props} />;
 }

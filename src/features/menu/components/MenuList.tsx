@@ -50,11 +50,12 @@ export function MenuList({ categories, menuIndex, filterKey, onRefresh }: Props)
   const refreshProps = usePullToRefresh(onRefresh);
   useScrollToTop(listRef);
 
-  async function jumpToCategory(categoryId: string): Promise<void> {
+  function jumpToCategory(categoryId: string): void {
     const index = rows.findIndex(({ category }) => category.id === categoryId);
     lastJumpTimeMs.current = Date.now();
-    await listRef.current?.scrollToIndex({ index: Math.max(0, index) });
-    setVisibleCategoryId(categoryId);
+    void listRef.current
+      ?.scrollToIndex({ index: Math.max(0, index) })
+      .then(() => setVisibleCategoryId(categoryId));
   }
 
   function handleViewableRowsChanged({ viewableItems }: { viewableItems: ViewToken<Row>[] }): void {
@@ -70,7 +71,7 @@ export function MenuList({ categories, menuIndex, filterKey, onRefresh }: Props)
   }, [filterKey]);
 
   const handleCategoryRequest = useEffectEvent((categoryId: string) => {
-    void jumpToCategory(categoryId);
+    jumpToCategory(categoryId);
     router.setParams({ categoryId: undefined });
   });
   useEffect(() => {

@@ -1,6 +1,12 @@
 import { createMenuIndex, type Category, type MenuIndex } from "@/domain/menu";
 import { useServices } from "@/providers";
-import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import type { ApiClient } from "@/services/apiClient";
+import {
+  useQuery,
+  useQueryClient,
+  type FetchQueryOptions,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { fetchCategories } from "../fetchCategories";
 import { readCachedCategories, updateCachedCategories } from "../menuCache";
@@ -23,23 +29,8 @@ function selectMenu(categories: Category[]): Menu {
   return menu;
 }
 
-/** Loads the cached menu into the query cache. Returns true when that is done. Mount it once. */
-export function useMenuRestoration(): boolean {
-  const queryClient = useQueryClient();
-  const [isRestored, setIsRestored] = useState(false);
-  useEffect(() => {
-    void readCachedCategories().then((categories) => {
-      if (categories.length > 0)
-        queryClient.setQueryData(MENU_QUERY_KEY, categories, { updatedAt: 0 });
-      setIsRestored(true);
-    });
-  }, [queryClient]);
-  return isRestored;
-}
-
-export function useMenuQuery(): UseQueryResult<Menu> {
-  const { api } = useServices();
-  return useQuery({
+function createMenuQueryOptions(api: ApiClient): FetchQueryOptions<Category[]> {
+  return {
     queryKey: MENU_QUERY_KEY,
     async queryFn({ client }) {
       const heldCategories = client.getQueryData<Category[]>(MENU_QUERY_KEY) ?? [];
@@ -47,9 +38,33 @@ export function useMenuQuery(): UseQueryResult<Menu> {
       void updateCachedCategories(heldCategories, categories);
       return categories;
     },
-    select: selectMenu,
     staleTime: STALE_TIME_MS,
-    refetchInterval: POLL_INTERVAL_MS,
     gcTime: Infinity,
+  };
+}
+
+/** Loads the cached menu and starts its refresh. Returns true once the cache is read. Mount it once. */
+export function useMenuRestoration(): boolean {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const [isRestored, setIsRestored] = useState(false);
+  useEffect(() => {
+    void readCachedCategories().then((categories) => {
+      if (categories.length > 0) {
+        queryClient.setQueryData(MENU_QUERY_KEY, categories, { updatedAt: 0 });
+      }
+      void queryClient.prefetchQuery(createMenuQueryOptions(api));
+      setIsRestored(true);
+    });
+  }, [api, queryClient]);
+  return isRestored;
+}
+
+export function useMenuQuery(): UseQueryResult<Menu> {
+  const { api } = useServices();
+  return useQuery({
+    ...createMenuQueryOptions(api),
+    select: selectMenu,
+    refetchInterval: POLL_INTERVAL_MS,
   });
 }
