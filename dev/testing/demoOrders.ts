@@ -1,7 +1,6 @@
 import type { CallInput } from "@/domain/api";
 import type { Basket, StoredBasketLine } from "@/domain/basket";
-import type { MenuItem } from "@/domain/menu";
-import { createMenuIndex } from "@/domain/menu";
+import { createMenuIndex, listOptions, type MenuItem } from "@/domain/menu";
 import { priceBasket, summariseQuote } from "@/domain/pricing";
 import type { ApiClient } from "@/services/apiClient";
 import { randomUUID } from "node:crypto";
@@ -27,7 +26,7 @@ export function buildDemoLine(
   optionNames: string[] = [],
 ): StoredBasketLine {
   const menuItem = findDemoMenuItem(itemName);
-  const options = menuItem.optionGroups.flatMap((group) => group.options);
+  const options = listOptions(menuItem);
   const optionIds = optionNames.map((optionName) => findByName(options, optionName).id);
   return buildBasketLine(menuItem, { quantity, optionIds });
 }

@@ -1,9 +1,5 @@
-import {
-  convertToMenuItemInput,
-  duplicateMenuItem,
-  findMenuItem,
-  listOptions,
-} from "@/domain/menu-editing";
+import { listOptions } from "@/domain/menu";
+import { convertToMenuItemInput, duplicateMenuItem, findMenuItem } from "@/domain/menu-editing";
 import { randomUUID } from "node:crypto";
 import {
   buildCategory,

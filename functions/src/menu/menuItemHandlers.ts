@@ -1,9 +1,8 @@
 import { ApiError, type CallOutput, type ParsedCallInput } from "@/domain/api";
-import type { Category } from "@/domain/menu";
+import { listOptions, type Category } from "@/domain/menu";
 import {
   applyAvailabilityChange,
   findMenuItem,
-  listOptions,
   removeMenuItems,
   sortByIds,
   updateCategory,

@@ -1,4 +1,10 @@
-import { categorySchema, createMenuIndex, type Category, type MenuIndex } from "@/domain/menu";
+import {
+  categorySchema,
+  createMenuIndex,
+  listOptions,
+  type Category,
+  type MenuIndex,
+} from "@/domain/menu";
 import type { DocumentReference, Firestore, Transaction } from "firebase-admin/firestore";
 import { randomInt } from "node:crypto";
 import { z } from "zod";
@@ -54,7 +60,7 @@ export async function readMenuIndex(firestore: Firestore, itemIds: string[]): Pr
   const categories = await readCategories(firestore, entries);
   const linkedItemIds = categories
     .flatMap(({ items }) => items.filter(({ id }) => itemIds.includes(id)))
-    .flatMap(({ optionGroups }) => optionGroups.flatMap(({ options }) => options))
+    .flatMap(listOptions)
     .map(({ linkedItemId }) => linkedItemId);
   const linkedEntries = findEntries(new Set(linkedItemIds)).filter(
     (entry) => !entries.includes(entry),

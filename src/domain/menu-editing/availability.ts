@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { idSchema } from "../fields";
-import type { Category, MenuItem, Option } from "../menu";
+import type { Category } from "../menu";
 import { updateMenuItems } from "./menuStructure";
 
 export const availabilityChangeSchema = z.object({
@@ -10,10 +10,6 @@ export const availabilityChangeSchema = z.object({
   available: z.boolean(),
 });
 export type AvailabilityChange = z.infer<typeof availabilityChangeSchema>;
-
-export function listOptions(menuItem: MenuItem): Option[] {
-  return menuItem.optionGroups.flatMap(({ options }) => options);
-}
 
 /** Leaves `revision` as it is: a toggle never conflicts with an edit. */
 export function applyAvailabilityChange(

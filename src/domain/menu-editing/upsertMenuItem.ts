@@ -1,6 +1,5 @@
 import { ApiError, throwIfRefused } from "../api/errors";
-import type { Category, MenuItem, Option, OptionGroup } from "../menu";
-import { listOptions } from "./availability";
+import { listOptions, type Category, type MenuItem, type Option, type OptionGroup } from "../menu";
 import { updateCategory } from "./categoryEdits";
 import { listChangedFields } from "./menuItemChanges";
 import {

@@ -3,11 +3,15 @@ import type { MenuItem, Option, OptionGroup } from "./schemas";
 
 export type SelectionError = "item_unavailable" | "option_unavailable" | "invalid_selection";
 
+export function listOptions(menuItem: MenuItem): Option[] {
+  return menuItem.optionGroups.flatMap(({ options }) => options);
+}
+
 /** Returns the options for `optionIds` in menu order. A repeated id repeats its option. */
 export function listSelectedOptions(menuItem: MenuItem, optionIds: string[]): Option[] {
-  return menuItem.optionGroups
-    .flatMap((group) => group.options)
-    .flatMap((option) => optionIds.filter((id) => id === option.id).map(() => option));
+  return listOptions(menuItem).flatMap((option) =>
+    optionIds.filter((id) => id === option.id).map(() => option),
+  );
 }
 
 export function countGroupSelections(group: OptionGroup, optionIds: string[]): number {

@@ -3,6 +3,7 @@ import { LIMITS } from "@/domain/limits";
 import {
   getSelectionAllergens,
   isOptionAvailable,
+  listOptions,
   type MenuIndex,
   type MenuItem,
 } from "@/domain/menu";
@@ -35,9 +36,9 @@ export function ItemForm({ menuItem, menuIndex, editedLine }: Props): ReactNode 
   const [isSaved, setIsSaved] = useState(false);
 
   // An option can sell out or be deleted after it was chosen.
-  const availableOptions = menuItem.optionGroups
-    .flatMap(({ options }) => options)
-    .filter((option) => isOptionAvailable(option, menuIndex));
+  const availableOptions = listOptions(menuItem).filter((option) =>
+    isOptionAvailable(option, menuIndex),
+  );
   const optionIds = chosenOptionIds.filter((optionId) =>
     availableOptions.some(({ id }) => id === optionId),
   );

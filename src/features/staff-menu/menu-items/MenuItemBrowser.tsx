@@ -1,9 +1,8 @@
-import { searchMenu, type Category, type MenuItem } from "@/domain/menu";
+import { listOptions, searchMenu, type Category, type MenuItem } from "@/domain/menu";
 import {
   describeRemovalEffects,
   findMenuItem,
   listMenuItems,
-  listOptions,
   updateMenuItems,
 } from "@/domain/menu-editing";
 import { Chip, EmptyState, ScreenBody, SearchField, useSearchText } from "@/ui";

@@ -1,5 +1,5 @@
-import type { MenuItem } from "@/domain/menu";
-import { isEmptyPlatter, listOptions } from "@/domain/menu-editing";
+import { listOptions, type MenuItem } from "@/domain/menu";
+import { isEmptyPlatter } from "@/domain/menu-editing";
 import { formatPence } from "@/domain/money";
 import { formatCount } from "@/domain/text";
 import { MenuItemPhoto } from "@/features/menu";
