@@ -1,9 +1,9 @@
 import type { ParsedCallInput } from "@/domain/api";
 import { listQuoteChanges, priceBasket } from "@/domain/pricing";
 import type { Services } from "@/services/services";
+import { useCheckoutStore } from "@/stores";
 import { screen } from "@testing-library/react-native";
 import { DOUBLE_TAP_TIMEOUT_MS } from "../../src/features/checkout/components/DoubleTapGuard";
-import { useCheckoutStore } from "../../src/features/checkout/useCheckoutStore";
 import { DEMO_CATEGORIES } from "../seed/demoShop";
 import { buildOrder } from "./builders";
 import { buildBasket, buildPricingContext } from "./pricingBuilders";

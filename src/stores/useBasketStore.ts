@@ -7,12 +7,8 @@ import {
 } from "@/domain/basket";
 import type { Fulfilment } from "@/domain/fields";
 import { LIMITS } from "@/domain/limits";
-import { useSyncExternalStore } from "react";
 import { z } from "zod";
-import { create } from "zustand";
-import { persist } from "zustand/middleware";
-import { subscribeToSignOut } from "./useSessionStore";
-import { createValidatedStorage } from "./validatedStorage";
+import { createPersistedStore } from "./createPersistedStore";
 
 const basketStateSchema = basketSchema.extend({
   lines: z.array(storedBasketLineSchema),
@@ -21,22 +17,13 @@ const basketStateSchema = basketSchema.extend({
   /** The saved allergies that the customer deselected for this order. */
   omittedAllergies: allergenListSchema,
 });
-type BasketState = z.infer<typeof basketStateSchema>;
 
 const EMPTY_BASKET = { lines: [], dealCode: null, allergies: [], omittedAllergies: [] };
 
-export const useBasketStore = create<BasketState>()(
-  persist((): BasketState => ({ ...EMPTY_BASKET, fulfilment: "collection" }), {
-    name: "basket",
-    storage: createValidatedStorage(basketStateSchema),
-  }),
-);
-
-const { onFinishHydration, hasHydrated } = useBasketStore.persist;
-
-export function useIsBasketRestored(): boolean {
-  return useSyncExternalStore(onFinishHydration, hasHydrated);
-}
+export const useBasketStore = createPersistedStore("basket", basketStateSchema, {
+  ...EMPTY_BASKET,
+  fulfilment: "collection",
+});
 
 /** Adds `line`, or replaces the line with its id. Returns false when the basket is full. */
 export function saveBasketLine(line: StoredBasketLine): boolean {
@@ -87,5 +74,3 @@ export function addOrderAllergies(addedAllergies: Allergen[]): void {
 export function clearBasket(): void {
   useBasketStore.setState(EMPTY_BASKET);
 }
-
-subscribeToSignOut(clearBasket);

@@ -12,10 +12,3 @@ export const useSessionStore = create<SessionState>(() => ({ session: null, isRe
 export function useSession(): Session | null {
   return useSessionStore((state) => state.session);
 }
-
-/** Calls `listener` whenever a signed-in account is signed out or replaced. */
-export function subscribeToSignOut(listener: () => void): () => void {
-  return useSessionStore.subscribe(({ session }, { session: previousSession }) => {
-    if (previousSession && previousSession.userId !== session?.userId) listener();
-  });
-}

@@ -1,10 +1,9 @@
 import { RoleGuard, useProfileQuery } from "@/features/auth";
 import { EmptyBasket, usePricedBasket } from "@/features/basket";
-import { useBasketStore } from "@/stores";
+import { useBasketStore, useOrderAttemptStore } from "@/stores";
 import { QueryContent, Screen, Skeleton, SkeletonBlock, StackHeader } from "@/ui";
 import { useEffect, type ReactNode } from "react";
 import { clearAttemptFailure, useAttemptTaskStore } from "./attempt/attemptTask";
-import { useOrderAttemptStore } from "./attempt/orderAttemptStore";
 import { CheckoutForm } from "./components/CheckoutForm";
 import { UnresolvedAttempt } from "./components/UnresolvedAttempt";
 

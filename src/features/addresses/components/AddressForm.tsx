@@ -5,6 +5,7 @@ import {
   type GeocodeResult,
 } from "@/domain/delivery";
 import { useApiMutation, useApiQuery, useConnectivity } from "@/providers";
+import { setSelectedAddressId } from "@/stores";
 import {
   Button,
   ErrorNotice,
@@ -18,7 +19,6 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm, useFormState, useWatch } from "react-hook-form";
 import { View } from "react-native";
-import { setSelectedAddressId } from "../selectedAddressStore";
 import { AddressZoneMap } from "./AddressZoneMap";
 import { DeliveryAvailability } from "./DeliveryAvailability";
 import { LabelField } from "./LabelField";

@@ -1,11 +1,11 @@
 import { isInDeliveryZone, type Address } from "@/domain/delivery";
 import { useShopSettings } from "@/features/shop";
+import { setSelectedAddressId } from "@/stores";
 import { ChoiceRow, Sheet, TextButton } from "@/ui";
 import { router, type Href } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { describeAddress } from "../addressDisplay";
-import { setSelectedAddressId } from "../selectedAddressStore";
 import { AddAddressButton } from "./AddAddressButton";
 
 type Props = { addresses: Address[]; selectedId: string; onClose(): void };

@@ -1,9 +1,8 @@
 import { selectAddress, type Address } from "@/domain/delivery";
 import { useShopSettings } from "@/features/shop";
 import { useApiQuery } from "@/providers";
-import { useSession } from "@/stores";
+import { useSelectedAddressStore, useSession } from "@/stores";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { useSelectedAddressStore } from "../selectedAddressStore";
 
 const STALE_TIME_MS = 60_000;
 

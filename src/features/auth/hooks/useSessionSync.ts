@@ -1,6 +1,6 @@
 import { apiContract, type CallName } from "@/domain/api";
 import { invalidateCalls, useServices } from "@/providers";
-import { useSessionStore } from "@/stores";
+import { clearAccountStores, useSessionStore } from "@/stores";
 import { useQueryClient, type Query } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useAccountSync } from "./useAccountSync";
@@ -10,7 +10,7 @@ function isAccountQuery({ queryKey }: Query): boolean {
   return definition?.role !== "public";
 }
 
-/** Copies the session into its store, and drops an account's cached data when it signs out. */
+/** Copies the session into its store, and drops an account's data when it signs out. */
 export function useSessionSync(): void {
   const { authentication } = useServices();
   const queryClient = useQueryClient();
@@ -26,6 +26,8 @@ export function useSessionSync(): void {
         if (session === null || hasAccountChanged) {
           queryClient.removeQueries({ predicate: isAccountQuery });
         }
+        // A basket filled while signed out is kept at sign-in.
+        if (hasAccountChanged && previousState.session) clearAccountStores();
         useSessionStore.setState({ session, isRestored: true });
         if (hasAccountChanged) void invalidateCalls(queryClient, ["getDeals"]);
       }),

@@ -7,10 +7,9 @@ import {
 } from "@/domain/checkout";
 import { createMenuIndex, type Category } from "@/domain/menu";
 import { priceLine, type BasketQuote, type QuoteChange } from "@/domain/pricing";
-import { useBasketStore } from "@/stores";
+import { useBasketStore, useQuoteBaselineStore } from "@/stores";
 import { replaceEqualDeep, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { useQuoteBaselineStore } from "../useQuoteBaselineStore";
 
 export type QuoteReview = { changes: QuoteChange[]; acceptChanges(): void };
 

@@ -1,5 +1,4 @@
 import { getUserMessage } from "@/domain/api";
-import { subscribeToSignOut } from "@/stores";
 import { create } from "zustand";
 import type { AttemptOutcome } from "./orderAttemptFlow";
 
@@ -45,5 +44,3 @@ export async function runAttemptTask(
   );
   return failureMessage;
 }
-
-subscribeToSignOut(clearAttemptFailure);

@@ -8,7 +8,7 @@ import {
   loadOrderAttempt,
   saveOrderAttempt,
   type OrderAttempt,
-} from "./orderAttemptStore";
+} from "@/stores";
 
 /**
  * A request that was last sent longer ago is no longer in flight, and its customer may no longer

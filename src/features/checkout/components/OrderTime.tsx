@@ -7,10 +7,10 @@ import {
   getShopStatus,
 } from "@/domain/schedule";
 import { FULFILMENT_DISPLAY, ShopStatusNotice } from "@/features/shop";
+import { setScheduledFor } from "@/stores";
 import { ChoiceRow, ListRow, Sheet } from "@/ui";
 import Clock from "lucide-react-native/icons/clock";
 import type { ReactNode } from "react";
-import { setScheduledFor } from "../useCheckoutStore";
 import { SlotPicker } from "./SlotPicker";
 
 const ASAP_LABEL = "As soon as possible";

@@ -1,5 +1,6 @@
 import type { Fulfilment } from "@/domain/fields";
 import type { PaymentMethod } from "@/domain/orders";
+import { setPaymentMethod } from "@/stores";
 import { Icon, ListCard, ListRow, Section, Text } from "@/ui";
 import { clsx } from "clsx";
 import type { LucideIcon } from "lucide-react-native";
@@ -8,7 +9,6 @@ import CreditCard from "lucide-react-native/icons/credit-card";
 import Wallet from "lucide-react-native/icons/wallet";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { setPaymentMethod } from "../useCheckoutStore";
 
 const METHOD_DISPLAY: Record<PaymentMethod, { title: string; icon: LucideIcon }> = {
   card: { title: "Card", icon: CreditCard },

@@ -2,11 +2,11 @@ import { formatPence } from "@/domain/money";
 import { ButtonHint } from "@/features/basket";
 import { CallShopButton } from "@/features/shop";
 import { useConnectivity } from "@/providers";
+import type { OrderAttempt } from "@/stores";
 import { Button, EmptyState, ScreenBody, useAnnouncement } from "@/ui";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import type { ReactNode } from "react";
 import { useAttemptTaskStore } from "../attempt/attemptTask";
-import type { OrderAttempt } from "../attempt/orderAttemptStore";
 import { useOrderSubmission } from "../hooks/useOrderSubmission";
 
 /** Replaces the form while an attempt's outcome is unknown: an edited request would be a second order. */

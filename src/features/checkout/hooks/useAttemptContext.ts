@@ -2,14 +2,20 @@ import type { Order } from "@/domain/orders";
 import { useNotificationPrompt } from "@/features/notifications";
 import { useServerClock } from "@/features/shop";
 import { invalidateCalls, useServices } from "@/providers";
-import { clearBasket, replaceBasketLines, setDealCode, useBasketStore, useSession } from "@/stores";
+import {
+  clearBasket,
+  replaceBasketLines,
+  setDealCode,
+  setScheduledFor,
+  useBasketStore,
+  useSession,
+  type OrderAttempt,
+} from "@/stores";
 import { playSuccessHaptic } from "@/ui";
 import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { clearAttemptFailure } from "../attempt/attemptTask";
 import type { AttemptContext } from "../attempt/orderAttemptFlow";
-import type { OrderAttempt } from "../attempt/orderAttemptStore";
-import { setScheduledFor } from "../useCheckoutStore";
 
 /** Keeps any line that was added after the order was sent, and with it the declared allergies. */
 function clearOrderedLines(orderedLineIds: string[]): void {

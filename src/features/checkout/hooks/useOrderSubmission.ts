@@ -1,12 +1,12 @@
 import type { CallName } from "@/domain/api";
 import { PRICING_CALL_NAMES } from "@/features/basket";
 import { invalidateCalls } from "@/providers";
+import type { OrderAttempt } from "@/stores";
 import { showToast } from "@/ui";
 import { useQueryClient } from "@tanstack/react-query";
 import { router, useNavigation } from "expo-router";
 import { clearAttemptFailure, runAttemptTask } from "../attempt/attemptTask";
 import { resolveAttempt, startAttempt, type AttemptInput } from "../attempt/orderAttemptFlow";
-import type { OrderAttempt } from "../attempt/orderAttemptStore";
 import { useAttemptContext } from "./useAttemptContext";
 
 const CHECKOUT_CALL_NAMES: CallName[] = [...PRICING_CALL_NAMES, "validateBasket", "listFullSlots"];

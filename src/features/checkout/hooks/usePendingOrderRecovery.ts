@@ -1,15 +1,15 @@
 import { useConnectivity } from "@/providers";
+import { loadOrderAttempt } from "@/stores";
 import { showToast } from "@/ui";
 import { focusManager } from "@tanstack/react-query";
 import { usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
-import { runAttemptTask } from "../attempt/attemptTask";
+import { clearAttemptFailure, runAttemptTask } from "../attempt/attemptTask";
 import {
   resolveAttempt,
   type AttemptContext,
   type AttemptOutcome,
 } from "../attempt/orderAttemptFlow";
-import { loadOrderAttempt } from "../attempt/orderAttemptStore";
 import { useAttemptContext } from "./useAttemptContext";
 
 /** Returns null when there is nothing new to report. */
@@ -47,4 +47,7 @@ export function usePendingOrderRecovery(): void {
     void recoverAttempt();
     return focusManager.subscribe(() => void recoverAttempt());
   }, [userId, isOnline]);
+
+  // The next account must not see this account's failure message.
+  useEffect(() => clearAttemptFailure, [userId]);
 }

@@ -1,10 +1,10 @@
 import { useSessionSync } from "@/features/auth";
 import { useMenuRestoration } from "@/features/menu";
 import { useShopPolling } from "@/features/shop";
-import { useIsBasketRestored } from "@/stores";
 import { useAppFonts } from "@/ui";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
+import { useStoreHydration } from "../hooks/useStoreHydration";
 
 /** Keeps the splash screen up until the fonts and stored data are read. It awaits no network call. */
 export function StartupGate({ children }: { children: ReactNode }): ReactNode {
@@ -12,8 +12,8 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
   useShopPolling();
   const areFontsReady = useAppFonts();
   const isMenuRestored = useMenuRestoration();
-  const isBasketRestored = useIsBasketRestored();
-  const isReady = areFontsReady && isMenuRestored && isBasketRestored;
+  const areStoresHydrated = useStoreHydration();
+  const isReady = areFontsReady && isMenuRestored && areStoresHydrated;
 
   useEffect(() => {
     if (isReady) hideSplashScreen();

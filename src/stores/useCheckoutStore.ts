@@ -1,9 +1,7 @@
 import { instantSchema } from "@/domain/fields";
 import { paymentMethodSchema, type PaymentMethod } from "@/domain/orders";
-import { createValidatedStorage, subscribeToSignOut } from "@/stores";
 import { z } from "zod";
-import { create } from "zustand";
-import { persist } from "zustand/middleware";
+import { createPersistedStore } from "./createPersistedStore";
 
 const checkoutChoicesSchema = z.object({
   /** Remembered for later orders. Null until the customer chooses. */
@@ -11,16 +9,11 @@ const checkoutChoicesSchema = z.object({
   /** The slot for the current basket, or null for ASAP. */
   scheduledFor: instantSchema.nullable(),
 });
-type CheckoutChoices = z.infer<typeof checkoutChoicesSchema>;
 
-const DEFAULT_CHOICES: CheckoutChoices = { paymentMethod: null, scheduledFor: null };
-
-export const useCheckoutStore = create<CheckoutChoices>()(
-  persist(() => DEFAULT_CHOICES, {
-    name: "checkout",
-    storage: createValidatedStorage(checkoutChoicesSchema),
-  }),
-);
+export const useCheckoutStore = createPersistedStore("checkout", checkoutChoicesSchema, {
+  paymentMethod: null,
+  scheduledFor: null,
+});
 
 export function setPaymentMethod(paymentMethod: PaymentMethod): void {
   useCheckoutStore.setState({ paymentMethod });
@@ -29,5 +22,3 @@ export function setPaymentMethod(paymentMethod: PaymentMethod): void {
 export function setScheduledFor(scheduledFor: string | null): void {
   useCheckoutStore.setState({ scheduledFor });
 }
-
-subscribeToSignOut(() => useCheckoutStore.setState(DEFAULT_CHOICES));

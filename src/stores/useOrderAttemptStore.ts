@@ -1,7 +1,6 @@
 import { apiContract } from "@/domain/api";
 import { instantSchema } from "@/domain/fields";
 import { readStoredValue, removeStoredValue, writeStoredValue } from "@/lib/storage";
-import { subscribeToSignOut } from "@/stores";
 import { z } from "zod";
 import { create } from "zustand";
 
@@ -50,5 +49,3 @@ export async function loadOrderAttempt(userId: string): Promise<OrderAttempt | n
   useOrderAttemptStore.setState({ attempt });
   return attempt;
 }
-
-subscribeToSignOut(deleteOrderAttempt);
