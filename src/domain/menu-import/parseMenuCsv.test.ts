@@ -13,6 +13,7 @@ test.each([
   ["another column order", "price,name,category\n7.20,Pad Thai,Noodles"],
   ["header aliases", "Section,Dish name,Price (£)\nNoodles,Pad Thai,7.20"],
   ["an unknown column", "Item,Category,Name,Price,Stock\n12,Noodles,Pad Thai,7.20,4"],
+  ["row numbers with no header", ",Category,Name,Price\n1,Noodles,Pad Thai,7.20"],
   ["a title above the header", "Menu, spring, 2027\n\nCategory;Name;Price\nNoodles;Pad Thai;7,20"],
   ["empty rows", "Category,Name,Price\n\n,,\nNoodles,Pad Thai,7.20\n \n"],
   ["a byte-order mark", '\uFEFF"Category",Name,Price\nNoodles,Pad Thai,7.20'],

@@ -39,6 +39,12 @@ describe("price", () => {
     ]);
   });
 
+  test("reports an unquoted thousands separator", () => {
+    expect(parseLine("Platters,Banquet,£1,250.00").messages).toEqual([
+      "The comma splits the price “£1,250.00”. Write it as 1250.00.",
+    ]);
+  });
+
   test("names the limit", () => {
     expect(parseCells({ price: "10000" }).messages).toEqual([
       "Price: The amount can be at most £9,999.99.",
@@ -100,4 +106,16 @@ test("reports an unquoted list instead of dropping its last allergen", () => {
   const { messages } = parseLine("Noodles,Pad Thai,7.20,,,eggs,peanuts");
 
   expect(messages).toEqual([expect.stringContaining("more cells than headings")]);
+});
+
+test.each([
+  ["Category,Name,Price,Allergens,", "Noodles,Pad Thai,7.20,eggs,peanuts"],
+  ["Category,Name,Allergens,,Price", "Noodles,Pad Thai,eggs,peanuts,7.20"],
+  ["Category,Name,Price,Allergens,Description", "Noodles,Pad Thai,7.20,eggs,peanuts,"],
+])("reports an allergen that overflows its column under the header %s", (headerLine, line) => {
+  const { header, rows } = readTable(`${headerLine}\n${line}`);
+
+  expect(parseRow(rows[0].cells, header).messages).toEqual([
+    expect.stringContaining("more cells than headings, at “peanuts”"),
+  ]);
 });

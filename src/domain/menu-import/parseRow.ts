@@ -54,20 +54,29 @@ function describeUnknownTag(term: string): string {
   return `${quoteText(term)} isn't a tag. Use spicy, vegetarian, vegan or nuts.`;
 }
 
-/** Detects an unquoted delimiter inside a cell, which moves every later cell to the wrong column. */
-function findAlignmentError(cells: string[], header: Header): string | null {
+/** Detects an unquoted "7,20" or "1,250.00", whose first half is a valid price by itself. */
+function findSplitPriceError(cells: string[], header: Header): string | null {
   const priceIndex = header.columnIndexes.get("pricePence") ?? 0;
-  const priceText = cells.slice(priceIndex, priceIndex + 2).join(header.delimiter);
-  const isNextColumnImported = isColumnImported(header, priceIndex + 1);
-  const extraCells = cells.slice(header.terms.length);
+  const joinedText = cells.slice(priceIndex, priceIndex + 2).join(header.delimiter);
+  const joinedPence = /\d,\d/.test(joinedText) ? parsePoundsToPence(joinedText) : null;
+  // An ignored column, such as Stock, can hold a number of its own.
+  const isNumberUnexpected =
+    isColumnImported(header, priceIndex + 1) || cells.length > header.terms.length;
+  if (joinedPence === null || !isNumberUnexpected) return null;
+  return `The comma splits the price ${quoteText(joinedText)}. Write it as ${(joinedPence / 100).toFixed(2)}.`;
+}
 
-  if (/^£?\d+,\d{1,2}$/.test(priceText) && (isNextColumnImported || extraCells.length > 0)) {
-    return `The comma splits the price ${quoteText(priceText)}. Write it as ${priceText.replace(",", ".")}.`;
-  }
-  if (extraCells.some(Boolean)) {
-    return "There are more cells than headings. Add a heading, or put quotation marks around text that was split.";
-  }
-  return null;
+/** Detects text that continues in the next cell, such as the second allergen of a list. */
+function findOverflowError(cells: string[], { terms, columnIndexes }: Header): string | null {
+  const firstColumnIndex = Math.min(...columnIndexes.values());
+  // A spreadsheet pads the header with empty cells, so an overflowing row is not always longer.
+  const overflowCell = cells.find((cell, index) => {
+    const isUnnamed = index > firstColumnIndex && !terms[index];
+    const isShifted = cells.length > terms.length && index - 1 === columnIndexes.get("allergens");
+    return cell !== "" && (isUnnamed || isShifted);
+  });
+  if (overflowCell === undefined) return null;
+  return `There are more cells than headings, at ${quoteText(overflowCell)}. Add a heading, or put quotation marks around text that was split.`;
 }
 
 export function parseRow(cells: string[], header: Header): ParsedRow {
@@ -78,7 +87,7 @@ export function parseRow(cells: string[], header: Header): ParsedRow {
   const getText = (field: ImportField): string => getCell(field).replace(/\s+/g, " ");
 
   const name = getText("name");
-  const alignmentError = findAlignmentError(cells, header);
+  const alignmentError = findSplitPriceError(cells, header) ?? findOverflowError(cells, header);
   if (alignmentError) return { name, row: null, messages: [alignmentError] };
 
   const priceText = getText("pricePence");
