@@ -1,4 +1,4 @@
-import type { Role } from "@/domain/accounts";
+import type { Profile } from "@/domain/accounts";
 import { ApiError, type CallOutput, type ParsedCallInput } from "@/domain/api";
 import {
   MAX_TEAM_SIZE,
@@ -19,22 +19,13 @@ import { syncRoleClaims, writeRole } from "./roleClaims";
 
 type TeamDependencies = Pick<Dependencies, "firestore" | "auth" | "clock">;
 
-function commitRole({ firestore }: TeamDependencies, userId: string, role: Role): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
-    const team = await readTeamProfiles(firestore, transaction);
-    const isMember = team.some(({ id }) => id === userId);
-    if (!isMember) await requireActiveProfile(firestore, userId, transaction);
-    if (!isMember && team.length >= MAX_TEAM_SIZE) {
-      throw new ApiError("limit_exceeded", `A team can have at most ${MAX_TEAM_SIZE} people.`);
-    }
-    if (role !== "manager" && isLastManager(team, userId)) {
-      throw new ApiError(
-        "last_manager",
-        "The shop needs a manager. Make someone else a manager first.",
-      );
-    }
-    writeRole(firestore, transaction, userId, role);
-  });
+function requireAnotherManager(team: Profile[], userId: string): void {
+  if (isLastManager(team, userId)) {
+    throw new ApiError(
+      "last_manager",
+      "The shop needs a manager. Make someone else a manager first.",
+    );
+  }
 }
 
 export async function listTeam({ firestore, auth }: TeamDependencies): Promise<TeamMember[]> {
@@ -57,11 +48,22 @@ export async function grantRole(
   dependencies: TeamDependencies,
   { email, role }: RoleGrant,
 ): Promise<CallOutput<"grantRole">> {
-  const { uid: userId } = await findOrCreateUser(dependencies.auth, email);
+  const { firestore, auth } = dependencies;
+  const { uid: userId } = await findOrCreateUser(auth, email);
   await ensureProfile(dependencies, userId);
-  // The team is listed by the profile's address, which is null or stale if the Auth user's changed.
-  await getProfileReference(dependencies.firestore, userId).update({ email });
-  await commitRole(dependencies, userId, role);
+  await firestore.runTransaction(async (transaction) => {
+    const team = await readTeamProfiles(firestore, transaction);
+    if (!team.some(({ id }) => id === userId)) {
+      await requireActiveProfile(firestore, userId, transaction);
+      if (team.length >= MAX_TEAM_SIZE) {
+        throw new ApiError("limit_exceeded", `A team can have at most ${MAX_TEAM_SIZE} people.`);
+      }
+    }
+    if (role !== "manager") requireAnotherManager(team, userId);
+    // The team is listed by the profile's address, which is null or stale if the Auth user's changed.
+    transaction.update(getProfileReference(firestore, userId), { email });
+    writeRole(firestore, transaction, userId, role);
+  });
   await syncRoleClaims(dependencies);
   return {};
 }
@@ -71,10 +73,16 @@ export async function removeRole(
   dependencies: TeamDependencies,
   { email }: ParsedCallInput<"removeRole">,
 ): Promise<CallOutput<"removeRole">> {
-  const team = await readTeamProfiles(dependencies.firestore);
-  for (const { id } of team.filter((member) => member.email === email)) {
-    await commitRole(dependencies, id, "customer");
-  }
+  const { firestore } = dependencies;
+  await firestore.runTransaction(async (transaction) => {
+    const team = await readTeamProfiles(firestore, transaction);
+    const removedMembers = team.filter((member) => member.email === email);
+    const remainingMembers = team.filter((member) => member.email !== email);
+    for (const member of removedMembers) {
+      requireAnotherManager([member, ...remainingMembers], member.id);
+      writeRole(firestore, transaction, member.id, "customer");
+    }
+  });
   // Also runs when no member matches: an earlier attempt may have changed only the profile.
   await syncRoleClaims(dependencies);
   return {};

@@ -25,12 +25,10 @@ export function writeRole(
 /** Copies `profile.role` to the custom claim. The profile stays locked, so no older role can win. */
 function syncRoleClaim({ firestore, auth }: ClaimDependencies, userId: string): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
-    const profile = await readDocument(
-      getProfileReference(firestore, userId),
-      profileSchema,
-      transaction,
-    );
-    const user = await findUser(auth, { uid: userId });
+    const [profile, user] = await Promise.all([
+      readDocument(getProfileReference(firestore, userId), profileSchema, transaction),
+      findUser(auth, { uid: userId }),
+    ]);
     if (user) await auth.setCustomUserClaims(userId, { role: profile?.role ?? "customer" });
     transaction.delete(getPendingClaimCollection(firestore).doc(userId));
   });
