@@ -1,5 +1,5 @@
 import type { Category } from "@/domain/menu";
-import type { Firestore } from "firebase-admin/firestore";
+import type { Firestore, Transaction } from "firebase-admin/firestore";
 import pLimit from "p-limit";
 import { readCategories, readManifest, writeCategories, type ManifestEntry } from "./menuStore";
 
@@ -12,7 +12,7 @@ const enqueueEdit = pLimit(1);
  */
 export function editMenu(
   firestore: Firestore,
-  applyEdit: (categories: Category[]) => Category[],
+  applyEdit: (categories: Category[], transaction: Transaction) => Category[] | Promise<Category[]>,
   isEntryNeeded: (entry: ManifestEntry) => boolean = () => true,
 ): Promise<void> {
   return enqueueEdit(() =>
@@ -20,7 +20,7 @@ export function editMenu(
       const manifest = await readManifest(firestore, transaction);
       const entries = manifest.filter(isEntryNeeded);
       const storedCategories = await readCategories(firestore, entries, transaction);
-      const categories = applyEdit(storedCategories);
+      const categories = await applyEdit(storedCategories, transaction);
 
       const savedCategories = categories.filter((category) => !storedCategories.includes(category));
       const deletedCategoryIds = storedCategories

@@ -9,6 +9,7 @@ import {
   upsertMenuItem,
 } from "@/domain/menu-editing";
 import type { SignedInContext } from "../api/handlerTypes";
+import { getContentHash, readThumbnail } from "../photos/photoStore";
 import { editMenu } from "./editMenu";
 
 export async function setAvailability(
@@ -34,7 +35,15 @@ export async function saveMenuItem(
   { firestore }: SignedInContext,
   input: ParsedCallInput<"saveMenuItem">,
 ): Promise<CallOutput<"saveMenuItem">> {
-  await editMenu(firestore, (categories) => upsertMenuItem(categories, input));
+  const { photoUrl } = input;
+  await editMenu(firestore, async (storedCategories, transaction) => {
+    const categories = upsertMenuItem(storedCategories, input);
+    // `deleteUnusedPhotos` may have run while the editor was open.
+    if (photoUrl && !(await readThumbnail(firestore, getContentHash(photoUrl), transaction))) {
+      throw new ApiError("not_found", "We no longer have this photo. Add it again, or remove it.");
+    }
+    return categories;
+  });
   return {};
 }
 

@@ -3,19 +3,17 @@ import { PHOTO_SIZES } from "@/domain/menu";
 import { filetypemime } from "magic-bytes.js";
 import { createHash } from "node:crypto";
 import type { SignedInContext } from "../api/handlerTypes";
-import { getPhotoReference, photoSchema, type Photo } from "./photoStore";
+import { CONTENT_HASH_LENGTH, getPhotoReference, photoSchema, type Photo } from "./photoStore";
 
-const CONTENT_HASH_LENGTH = 32;
-
-function decodePhoto(base64Image: string): Photo {
+function decodePhoto(base64Image: string, uploadedAt: string): Photo {
   const bytes = Buffer.from(base64Image, "base64");
-  const photo = photoSchema.safeParse({ bytes, contentType: filetypemime(bytes)[0] });
+  const photo = photoSchema.safeParse({ bytes, contentType: filetypemime(bytes)[0], uploadedAt });
   if (!photo.success) throw new ApiError("invalid_input", "Choose a JPEG, PNG or WebP picture.");
   return photo.data;
 }
 
 export async function uploadPhoto(
-  { firestore }: SignedInContext,
+  { firestore, clock }: SignedInContext,
   base64Images: ParsedCallInput<"uploadPhoto">,
 ): Promise<CallOutput<"uploadPhoto">> {
   const content = PHOTO_SIZES.map((size) => base64Images[size]).join();
@@ -24,9 +22,11 @@ export async function uploadPhoto(
     .digest("hex")
     .slice(0, CONTENT_HASH_LENGTH);
 
+  const uploadedAt = clock.getNow().toISOString();
   const batch = firestore.batch();
   for (const size of PHOTO_SIZES) {
-    batch.set(getPhotoReference(firestore, contentHash, size), decodePhoto(base64Images[size]));
+    const photo = decodePhoto(base64Images[size], uploadedAt);
+    batch.set(getPhotoReference(firestore, contentHash, size), photo);
   }
   await batch.commit();
   return { photoUrl: `/photos/${contentHash}` };
