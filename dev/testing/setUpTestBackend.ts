@@ -1,3 +1,4 @@
+import { globalAgent } from "node:http";
 import { startTestBackend, type TestBackend } from "./testBackend";
 
 /** Registers Jest hooks that start a backend for each test. The result is that test's backend. */
@@ -7,5 +8,7 @@ export function setUpTestBackend(): TestBackend {
     Object.assign(backend, await startTestBackend());
   });
   afterEach(() => backend.stop());
+  // Keep-alive sockets outlive a test file, and each file's copy of axios adds listeners to them.
+  afterAll(() => globalAgent.destroy());
   return backend;
 }
