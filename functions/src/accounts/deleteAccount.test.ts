@@ -68,6 +68,17 @@ describe("managers", () => {
 
     expect((await Promise.all(managers.map(hasAuthUser))).sort()).toEqual([false, true]);
   });
+
+  test("refuses a customer who becomes the last manager during the call", async () => {
+    const manager = await backend.createUser("manager");
+    jest.spyOn(backend.firestore, "runTransaction").mockImplementationOnce(async (update) => {
+      await manager.api.call("grantRole", { email: customer.email, role: "manager" });
+      await manager.api.call("removeRole", { email: manager.email });
+      return backend.firestore.runTransaction(update);
+    });
+
+    await expect(deleteAccount()).rejects.toMatchObject({ errorCode: "last_manager" });
+  });
 });
 
 describe("after a failure part-way", () => {

@@ -24,15 +24,13 @@ import {
  */
 async function startDeletion(context: SignedInContext, isAppleCodeMissing: boolean): Promise<void> {
   const { firestore, clock, caller } = context;
-  const { id: userId, role } = await ensureProfile(context, caller.userId);
+  const { id: userId } = await ensureProfile(context, caller.userId);
   await firestore.runTransaction(async (transaction) => {
     if (await hasOrderInProgress(firestore, userId, transaction)) {
       throw createOrderInProgressError();
     }
-    if (
-      role === "manager" &&
-      isLastManager(await readTeamProfiles(firestore, transaction), userId)
-    ) {
+    const team = await readTeamProfiles(firestore, transaction);
+    if (isLastManager(team, userId)) {
       throw new ApiError(
         "last_manager",
         "You're the shop's only manager. Make someone else a manager first.",
@@ -44,7 +42,7 @@ async function startDeletion(context: SignedInContext, isAppleCodeMissing: boole
     transaction.update(getProfileReference(firestore, userId), {
       deletionRequestedAt: clock.getNow().toISOString(),
     });
-    if (role !== "customer") writeRole(firestore, transaction, userId, "customer");
+    if (team.some(({ id }) => id === userId)) writeRole(firestore, transaction, userId, "customer");
   });
   await syncRoleClaims(context);
 }
