@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { onIdTokenChanged } from "firebase/auth";
+import { onIdTokenChanged, signOut } from "firebase/auth";
 import { createFirebaseAuthentication } from "./authentication";
 
-jest.mock("firebase/auth", () => ({ onIdTokenChanged: jest.fn() }));
+jest.mock("firebase/auth", () => ({ onIdTokenChanged: jest.fn(), signOut: jest.fn() }));
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
@@ -39,4 +39,29 @@ test("sign-out deletes the stored role", async () => {
   await restoreSession(null);
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+describe("a failed token refresh", () => {
+  function refreshWithError(code) {
+    const currentUser = { getIdToken: () => Promise.reject({ code }) };
+    const auth = { currentUser, authStateReady: async () => undefined };
+    return createFirebaseAuthentication(auth).getIdToken(true);
+  }
+
+  beforeEach(() => signOut.mockClear());
+
+  test.each(["auth/invalid-refresh-token", "auth/user-disabled", "auth/user-token-expired"])(
+    "continues signed out after %s",
+    async (code) => {
+      expect(await refreshWithError(code)).toBeNull();
+      expect(signOut).toHaveBeenCalledTimes(1);
+    },
+  );
+
+  test("keeps the session after a network failure", async () => {
+    const code = "auth/network-request-failed";
+
+    await expect(refreshWithError(code)).rejects.toEqual({ code });
+    expect(signOut).not.toHaveBeenCalled();
+  });
 });

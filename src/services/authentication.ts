@@ -18,6 +18,13 @@ import type { AppleCredential } from "./appleSignIn";
 const ROLE_STORAGE_KEY = "lastKnownRole";
 const storedRoleSchema = z.object({ userId: z.string(), role: roleSchema });
 
+/** The token refresh errors of a revoked session, a disabled account and a deleted account. */
+const ENDED_SESSION_ERROR_CODES = [
+  "auth/invalid-refresh-token",
+  "auth/user-disabled",
+  "auth/user-token-expired",
+];
+
 export type Session = { userId: string; email: string | null; role: Role };
 
 export type Authentication = {
@@ -73,8 +80,8 @@ export function createFirebaseAuthentication(auth: Auth): Authentication {
       try {
         return (await auth.currentUser?.getIdToken(forceRefresh)) ?? null;
       } catch (error) {
+        if (!ENDED_SESSION_ERROR_CODES.includes((error as AuthError).code)) throw error;
         // The SDK keeps a session whose refresh token is invalid, and every call would then fail.
-        if ((error as AuthError).code !== "auth/invalid-refresh-token") throw error;
         await signOut(auth);
         return null;
       }

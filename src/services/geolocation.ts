@@ -9,13 +9,15 @@ import {
 import pTimeout from "p-timeout";
 
 const POSITION_TIMEOUT_MS = 15_000;
+/** With precise location off, the error is over 1 km, which would fill in a wrong postcode. */
+const MAX_POSITION_ERROR_M = 500;
 
 export type Geolocation = {
   /** Does not prompt. */
   isPermissionDenied(): Promise<boolean>;
   /** Prompts if the user has not yet decided. Resolves to whether permission is granted. */
   requestPermission(): Promise<boolean>;
-  /** Resolves to null when location services are off or give no position in time. */
+  /** Resolves to null when location services are off or give no accurate position in time. */
   getPosition(): Promise<Coordinates | null>;
 };
 
@@ -25,6 +27,7 @@ async function getPosition(): Promise<Coordinates | null> {
     const { coords } = await pTimeout(getCurrentPositionAsync({ accuracy: Accuracy.High }), {
       milliseconds: POSITION_TIMEOUT_MS,
     });
+    if ((coords.accuracy ?? 0) > MAX_POSITION_ERROR_M) return null;
     return { lat: coords.latitude, lng: coords.longitude };
   } catch {
     return null;
