@@ -61,3 +61,15 @@ export function buildScheduledOrder(offsetMinutes: number, overrides: Partial<Or
   const slot = getTestInstant(offsetMinutes);
   return buildOrderInStatus("accepted", { scheduledFor: slot, readyAt: slot, ...overrides });
 }
+
+/** Returns a cancelled card order whose refund of £8.50 has failed. */
+export function buildFailedRefundOrder(overrides: Partial<Order> = {}): Order {
+  return buildOrderInStatus("cancelled", {
+    ...buildCardFields("paid"),
+    terminationCause: "staff_cancellation",
+    refundedPence: 850,
+    owedPence: 850,
+    hasFailedRepayment: true,
+    ...overrides,
+  });
+}

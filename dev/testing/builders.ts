@@ -82,12 +82,8 @@ export function buildPlatter(
   overrides: Partial<MenuItem> = {},
 ): MenuItem {
   const options = linkedItems.map(({ id, name }) => buildOption({ name, linkedItemId: id }));
-  const group = buildOptionGroup({
-    name: "Dishes",
-    minSelect: platterSlots,
-    maxSelect: platterSlots,
-    options,
-  });
+  const selectionLimits = { minSelect: platterSlots, maxSelect: platterSlots };
+  const group = buildOptionGroup({ name: "Dishes", options, ...selectionLimits });
   return buildMenuItem({
     name: "Sharing Platter",
     pricePence: 1950,
@@ -207,6 +203,8 @@ export function buildOrder(overrides: Partial<Order> = {}): Order {
     paymentStatus: "cash_due",
     paymentRef: null,
     refundedPence: 0,
+    owedPence: 0,
+    hasFailedRepayment: false,
     prepMinutes: 20,
     deliveryMinutes: 15,
     readyAt: null,

@@ -27,8 +27,12 @@ export function getExpectedBalancePence(order: StoredOrder): number {
 
 function findOrderDiscrepancy(order: StoredOrder, entry: LedgerEntry | undefined): string | null {
   if (order.needsPaymentSync && order.paymentStatus !== "pending") return "needsPaymentSync is set";
-  if (!entry)
+  if (order.owedPence > 0 || order.hasFailedRepayment) {
+    return `Repayment is outstanding: owedPence=${order.owedPence}`;
+  }
+  if (!entry) {
     return usesPaymentGateway(order) && order.placedAt !== null ? "No ledger entry" : null;
+  }
   if (!LEDGER_STATES[order.paymentStatus].includes(entry.state)) {
     return `State mismatch: paymentStatus=${order.paymentStatus}, state=${entry.state}`;
   }

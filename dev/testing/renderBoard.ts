@@ -47,6 +47,8 @@ export async function renderBoard(
     services,
     handlers: {
       listLiveOrders: () => [...ordersById.values()].filter(isOrderLive),
+      listFailedRepayments: () =>
+        [...ordersById.values()].filter(({ hasFailedRepayment }) => hasFailedRepayment),
       getStaffOrder: ({ orderId }) => getOrder(orderId),
       acceptOrder: ({ orderId, readyAt }) => changeOrder(orderId, { status: "accepted", readyAt }),
       rejectOrder: ({ orderId, reason }) =>

@@ -1,4 +1,4 @@
-import { buildScheduledOrder } from "../../dev/testing/boardOrders";
+import { buildFailedRefundOrder, buildScheduledOrder } from "../../dev/testing/boardOrders";
 import { placeTestOrder } from "../../dev/testing/orderSetup";
 import { expect, test } from "../support";
 import { pressButtons } from "../support/actions";
@@ -130,6 +130,16 @@ test("history", async ({ page, backend }) => {
   await pressButtons(page, "Show all orders");
   await page.getByRole("button", { name: "133 Tom" }).click();
   await captureStaffScreen(page, "staff-orders-detail-rejected", "The shop rejected it.");
+});
+
+test("money owed", async ({ page, backend }) => {
+  const owedOrders = [137, 138].map((number) => buildFailedRefundOrder({ number }));
+  await openBoard(page, backend, { orders: [...orders, ...owedOrders] });
+  await captureStaffScreen(page, "staff-orders-owed", "We still owe");
+  await pressButtons(page, "Details");
+  await captureStaffScreen(page, "staff-orders-detail-owed", "hasn't gone back");
+  await page.goto("/staff/history");
+  await captureStaffScreen(page, "staff-orders-history-owed", "We still owe");
 });
 
 test("long text", async ({ page, backend }) => {

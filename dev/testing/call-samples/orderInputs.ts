@@ -51,6 +51,7 @@ export const orderInputs = {
   cancelOrder: (context) => createPlacedOrder(context),
   getStaffOrder: (context) => createPlacedOrder(context),
   listLiveOrders: () => ({}),
+  listFailedRepayments: () => ({}),
   listOrderHistory: () => ({ beforeNumber: null, orderNumber: null }),
   acceptOrder: async (context) => ({
     ...(await createPlacedOrder(context)),

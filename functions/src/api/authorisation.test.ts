@@ -38,6 +38,7 @@ const STAFF_CALLS = [
   "cancelAcceptedOrder",
   "getStaffMenu",
   "getStaffOrder",
+  "listFailedRepayments",
   "listLiveOrders",
   "listOrderHistory",
   "markCashPaid",

@@ -72,7 +72,7 @@ describe("a customer", () => {
     ]);
   });
 
-  test("hears of an acceptance only once the card payment is captured", async () => {
+  test("is notified of an acceptance only once the card payment is captured", async () => {
     const { paymentGateway, mailer } = backend;
     backend.overrideDependencies({
       paymentGateway: { ...paymentGateway, capturePayment: failCall },
@@ -87,7 +87,7 @@ describe("a customer", () => {
     expect(mailer.sentMails).toHaveLength(1);
   });
 
-  test("hears of a cancellation and its refund in one message", async () => {
+  test("is notified of a cancellation and its refund in one message", async () => {
     const order = await placeAcceptedOrder({ paymentMethod: "card" });
 
     await staff.api.call("cancelAcceptedOrder", { orderId: order.id, reason: "Power cut." });
@@ -95,7 +95,7 @@ describe("a customer", () => {
     expect((await listMessages(customer)).slice(1)).toMatchObject([
       {
         title: `Order ${order.number}: cancelled`,
-        body: expect.stringContaining("refunded £18.60"),
+        body: expect.stringContaining("refunding £18.60"),
       },
     ]);
   });
@@ -119,7 +119,7 @@ describe("staff", () => {
     ]);
   });
 
-  test("hear once of a card order and once of its cancellation", async () => {
+  test("are notified once of a card order and once of its cancellation", async () => {
     const { id: orderId, number } = await placeTestOrder(backend, customer, {
       paymentMethod: "card",
     });
@@ -129,7 +129,7 @@ describe("staff", () => {
     expect(await listTitles(staff)).toEqual([`New order ${number}`, `Order ${number} cancelled`]);
   });
 
-  test("do not hear of an unpaid order", async () => {
+  test("are not notified of an unpaid order", async () => {
     await customer.api.call(
       "placeOrder",
       await buildOrderRequest(customer.api, { paymentMethod: "card" }),

@@ -1,30 +1,21 @@
-import { profileSchema, type Profile } from "@/domain/accounts";
+import type { Profile } from "@/domain/accounts";
 import type { Order } from "@/domain/orders";
 import pTimeout from "p-timeout";
-import { getProfileReference, readTeamProfiles } from "../accounts/profileStore";
+import { readTeamProfiles } from "../accounts/profileStore";
 import type { Dependencies } from "../dependencies";
-import { readDocument } from "../documents";
 import { logError } from "../logging";
 import type { PushMessage } from "../push/pushSender";
 import { readSettings } from "../settings/settingsStore";
+import { readCustomerProfile } from "./customerProfile";
 import {
   createCustomerText,
   createStaffText,
   isAcceptance,
   type ChangeContext,
 } from "./orderMessages";
-import { createReceiptMail } from "./receiptMail";
+import { sendReceipt } from "./receiptDelivery";
 
 const NOTIFICATION_TIMEOUT_MS = 3000;
-
-async function readCustomerProfile(
-  { firestore }: Dependencies,
-  { userId }: Order,
-): Promise<Profile | null> {
-  return userId === null
-    ? null
-    : readDocument(getProfileReference(firestore, userId), profileSchema);
-}
 
 async function pushIfEnabled(
   { pushSender }: Dependencies,
@@ -41,7 +32,8 @@ async function pushToCustomer(dependencies: Dependencies, change: ChangeContext)
     ...text,
     target: { audience: "customer", orderId: change.order.id },
   };
-  await pushIfEnabled(dependencies, await readCustomerProfile(dependencies, change.order), message);
+  const profile = await readCustomerProfile(dependencies.firestore, change.order);
+  await pushIfEnabled(dependencies, profile, message);
 }
 
 /** Reads the roles for each message, so that a removed staff member gets no more. */
@@ -51,13 +43,6 @@ async function pushToStaff(dependencies: Dependencies, change: ChangeContext): P
   const message: PushMessage = { ...text, target: { audience: "staff", orderId: change.order.id } };
   const profiles = await readTeamProfiles(dependencies.firestore);
   await Promise.all(profiles.map((profile) => pushIfEnabled(dependencies, profile, message)));
-}
-
-async function mailReceipt(dependencies: Dependencies, change: ChangeContext): Promise<void> {
-  if (!isAcceptance(change)) return;
-  const profile = await readCustomerProfile(dependencies, change.order);
-  if (!profile?.email) return;
-  await dependencies.mailer.sendMail({ to: profile.email, ...createReceiptMail(change) });
 }
 
 /**
@@ -81,7 +66,7 @@ export async function notifyOrderChange(
     await Promise.all([
       pushToCustomer(dependencies, change).catch(logFailure),
       pushToStaff(dependencies, change).catch(logFailure),
-      mailReceipt(dependencies, change).catch(logFailure),
+      isAcceptance(change) && sendReceipt(dependencies, change).catch(logFailure),
     ]);
   }
 

@@ -1,5 +1,5 @@
 import { buildSettings, TEST_NOW } from "../../../dev/testing/builders";
-import { DELIVERY_FIELDS } from "../../../dev/testing/boardOrders";
+import { buildCardFields, DELIVERY_FIELDS } from "../../../dev/testing/boardOrders";
 import {
   buildTerminatedOrder,
   buildTrackedOrder,
@@ -52,6 +52,13 @@ describe("createCustomerText", () => {
     expect(createBody(paidOrder, { ...paidOrder, readyAt: `2027-01-15T${time}:00.000Z` })).toBe(
       expectedBody,
     );
+  });
+
+  test("returns null when the ready time moves before the capture", () => {
+    const order = buildTrackedOrder("accepted", buildCardFields("authorised"));
+    const delayedOrder = { ...order, readyAt: "2027-01-15T19:40:00.000Z" };
+
+    expect(createCustomerText(buildChange(order, delayedOrder))).toBeNull();
   });
 
   test("names only the latest of several refunds", () => {

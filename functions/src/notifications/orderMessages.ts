@@ -1,5 +1,11 @@
 import { describeTermination, needsCancellationAlert } from "@/domain/board";
-import { getEta, isOrderTerminated, type Order, type TerminationCause } from "@/domain/orders";
+import {
+  getEta,
+  isAwaitingCapture,
+  isOrderTerminated,
+  type Order,
+  type TerminationCause,
+} from "@/domain/orders";
 import {
   describeOrderStatus,
   describePaymentOutcome,
@@ -14,13 +20,10 @@ import type { ShopSettings } from "@/domain/settings";
 import { capitaliseFirstLetter } from "@/domain/text";
 import type { PushMessage } from "../push/pushSender";
 
-export type ChangeContext = {
-  /** Null when the change created the order. */
-  previousOrder: Order | null;
-  order: Order;
-  settings: ShopSettings;
-  now: Date;
-};
+/** `previousOrder` is null when the change created the order. */
+type OrderRevisions = { previousOrder: Order | null; order: Order };
+export type OrderContext = { order: Order; settings: ShopSettings; now: Date };
+export type ChangeContext = OrderRevisions & OrderContext;
 
 /** Shows on a lock screen, so it holds no personal details and no free text. */
 type PushText = Pick<PushMessage, "title" | "body">;
@@ -28,7 +31,7 @@ type PushText = Pick<PushMessage, "title" | "body">;
 /** Names the date instead of "tomorrow", because a message can be read on a later day. */
 function formatMessageTime(
   instant: Date | string,
-  { settings: { timezone }, now }: ChangeContext,
+  { settings: { timezone }, now }: OrderContext,
 ): string {
   const time = formatShopTime(instant, timezone);
   const date = getShopDate(instant, timezone);
@@ -36,16 +39,16 @@ function formatMessageTime(
 }
 
 /** Returns "Arriving around 19:37.", or null before acceptance. */
-export function describeEta(change: ChangeContext): string | null {
-  const eta = getEta(change.order);
-  return eta && `${ETA_LABELS[change.order.fulfilment]} ${formatMessageTime(eta, change)}.`;
+export function describeEta(context: OrderContext): string | null {
+  const eta = getEta(context.order);
+  return eta && `${ETA_LABELS[context.order.fulfilment]} ${formatMessageTime(eta, context)}.`;
 }
 
-function hasCustomerStatusChanged({ previousOrder, order }: ChangeContext): boolean {
+function hasCustomerStatusChanged({ previousOrder, order }: OrderRevisions): boolean {
   return previousOrder !== null && getCustomerStatus(previousOrder) !== getCustomerStatus(order);
 }
 
-export function isAcceptance(change: ChangeContext): boolean {
+export function isAcceptance(change: OrderRevisions): boolean {
   return hasCustomerStatusChanged(change) && getCustomerStatus(change.order) === "accepted";
 }
 
@@ -62,11 +65,13 @@ function createStatusText(change: ChangeContext): PushText {
   };
 }
 
-/** Returns null when the change is no news to the customer. */
+/** Returns null when the change needs no message to the customer. */
 export function createCustomerText(change: ChangeContext): PushText | null {
   const { previousOrder, order } = change;
   if (previousOrder === null) return null;
   if (hasCustomerStatusChanged(change)) return createStatusText(change);
+  // Until the capture succeeds, the customer has been given no ETA to update.
+  if (isAwaitingCapture(order)) return null;
 
   const refundPence = order.refundedPence - previousOrder.refundedPence;
   if (refundPence > 0) {

@@ -38,10 +38,11 @@ function renderLine(line: ReceiptLine): string {
   return `${renderAmount(line, "font-weight:600")}<tr><td colspan="2" style="padding:0 0 8px;${STYLES.muted}">${details}</td></tr>`;
 }
 
-function renderTotals({ priceRows, total }: Receipt): string[] {
+function renderTotals({ priceRows, total, refund }: Receipt): string[] {
   return [
     ...priceRows.map((row) => renderAmount(row)),
     renderAmount({ label: "Total", value: total }, "font-size:20px;font-weight:700"),
+    refund === null ? "" : renderAmount({ label: "Refunded", value: refund }),
   ];
 }
 

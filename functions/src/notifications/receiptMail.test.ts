@@ -5,7 +5,7 @@ import { createReceiptMail } from "./receiptMail";
 
 function buildMail(orderOverrides, settings = buildSettings()) {
   const order = buildTrackedOrder("accepted", { ...DELIVERY_FIELDS, ...orderOverrides });
-  return createReceiptMail({ previousOrder: null, order, settings, now: TEST_NOW });
+  return createReceiptMail({ order, settings, now: TEST_NOW });
 }
 
 describe.each(["text", "html"])("the %s part", (partName) => {
@@ -24,6 +24,14 @@ describe.each(["text", "html"])("the %s part", (partName) => {
     "07700 900100",
   ])("contains %s", (expectedText) => {
     expect(content).toContain(expectedText);
+  });
+
+  test("gives no ETA for a completed order", () => {
+    expect(buildMail({ status: "completed" })[partName]).not.toContain("Arriving around");
+  });
+
+  test("includes a refund", () => {
+    expect(buildMail({ refundedPence: 250 })[partName]).toMatch(/Refunded.*−£2.50/);
   });
 });
 

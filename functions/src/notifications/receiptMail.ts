@@ -1,3 +1,4 @@
+import { isOrderInProgress } from "@/domain/orders";
 import {
   createReceipt,
   RECEIPT_ALLERGEN_NOTICE,
@@ -5,7 +6,7 @@ import {
   type ReceiptRow,
 } from "@/domain/receipts";
 import type { Mail } from "../mail/mailer";
-import { describeEta, type ChangeContext } from "./orderMessages";
+import { describeEta, type OrderContext } from "./orderMessages";
 import { renderReceiptHtml, type ReceiptHeading } from "./receiptHtml";
 
 function formatRow({ label, value }: ReceiptRow): string {
@@ -17,7 +18,11 @@ function renderReceiptText({ title, subtitle }: ReceiptHeading, receipt: Receipt
     [title, subtitle],
     receipt.orderDetails.map(formatRow),
     ...receipt.lines.map((line) => [formatRow(line), ...line.details]),
-    [...receipt.priceRows.map(formatRow), `Total: ${receipt.total}`],
+    [
+      ...receipt.priceRows.map(formatRow),
+      `Total: ${receipt.total}`,
+      receipt.refund && `Refunded: ${receipt.refund}`,
+    ],
     [
       receipt.declaredAllergies && `Your allergies: ${receipt.declaredAllergies}`,
       RECEIPT_ALLERGEN_NOTICE,
@@ -27,12 +32,13 @@ function renderReceiptText({ title, subtitle }: ReceiptHeading, receipt: Receipt
   return paragraphs.map((lines) => lines.filter(Boolean).join("\n")).join("\n\n");
 }
 
-export function createReceiptMail(change: ChangeContext): Omit<Mail, "to"> {
-  const { order, settings } = change;
+export function createReceiptMail(context: OrderContext): Omit<Mail, "to"> {
+  const { order, settings } = context;
   const receipt = createReceipt(order, settings);
   const heading = {
     title: `Order ${order.number} is confirmed`,
-    subtitle: ["Thank you!", describeEta(change)].join(" "),
+    // A retried receipt can arrive after the handover.
+    subtitle: isOrderInProgress(order) ? `Thank you! ${describeEta(context)}` : "Thank you!",
   };
   return {
     subject: `Your Lantern Lane receipt for order ${order.number}`,

@@ -106,6 +106,8 @@ export async function draftOrder(
     paymentStatus: "pending",
     paymentRef: null,
     refundedPence: 0,
+    owedPence: 0,
+    hasFailedRepayment: false,
     prepMinutes: settings.prepMinutes,
     deliveryMinutes: settings.deliveryMinutes,
     readyAt: null,

@@ -17,5 +17,10 @@ export {
   setStatus,
   updateReadyTime,
 } from "./staffActions";
-export { getStaffOrder, listLiveOrders, listOrderHistory } from "./staffQueries";
+export {
+  getStaffOrder,
+  listFailedRepayments,
+  listLiveOrders,
+  listOrderHistory,
+} from "./staffQueries";
 export { validateBasket } from "./validateBasket";

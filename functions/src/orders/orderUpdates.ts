@@ -9,6 +9,7 @@ import {
 } from "@/domain/orders";
 import type { Dependencies } from "../dependencies";
 import { notifyOrderChange } from "../notifications/notifyOrderChange";
+import { queueReceipt } from "../notifications/receiptDelivery";
 import {
   createOrderNotFoundError,
   readOrder,
@@ -30,7 +31,12 @@ export function transitionOrder(
   const nextOrder = { ...order, ...getTransitionChanges(order, transition, now) };
   const needsGatewayAction =
     usesPaymentGateway(nextOrder) && (isAwaitingCapture(nextOrder) || isOrderTerminated(nextOrder));
-  return { ...nextOrder, needsPaymentSync: order.needsPaymentSync || needsGatewayAction };
+  if (!needsGatewayAction) return nextOrder;
+
+  const needsRelease = isOrderTerminated(nextOrder) && order.paymentStatus === "authorised";
+  const refundPence = nextOrder.refundedPence - order.refundedPence;
+  const owedPence = needsRelease ? order.totalPence : order.owedPence + refundPence;
+  return { ...nextOrder, owedPence, needsPaymentSync: true };
 }
 
 export function createOrderChange(previousOrder: StoredOrder, nextOrder: StoredOrder): OrderChange {
@@ -48,10 +54,11 @@ export async function commitOrderUpdate(
     const currentOrder = await readOrder(firestore, orderId, transaction);
     if (!currentOrder) throw createOrderNotFoundError();
 
-    const nextOrder = applyUpdate(currentOrder, clock.getNow());
+    const now = clock.getNow();
+    const nextOrder = applyUpdate(currentOrder, now);
     if (nextOrder === currentOrder) return { previousOrder: currentOrder, order: currentOrder };
 
-    const change = createOrderChange(currentOrder, nextOrder);
+    const change = createOrderChange(currentOrder, queueReceipt(currentOrder, nextOrder, now));
     writeOrderChange(firestore, transaction, change);
     return change;
   });

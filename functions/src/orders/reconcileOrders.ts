@@ -1,5 +1,6 @@
 import {
   getPaymentDeadline,
+  getPlacementDeadline,
   hasAcceptanceTimedOut,
   isAwaitingPayment,
   isOrderTerminated,
@@ -9,7 +10,8 @@ import type { Firestore } from "firebase-admin/firestore";
 import pLimit from "p-limit";
 import type { Dependencies } from "../dependencies";
 import { logError } from "../logging";
-import { attemptPaymentSync, syncPayment } from "../payments/syncPayment";
+import { retryReceipts } from "../notifications/receiptDelivery";
+import { syncPayment } from "../payments/syncPayment";
 import { readSettings } from "../settings/settingsStore";
 import { getOrderCollection, queryOrdersInPhase, readOrder } from "./orderStore";
 import { commitOrderUpdate, transitionOrder } from "./orderUpdates";
@@ -40,8 +42,11 @@ async function reconcileOrder(
   const storedOrder = await readOrder(firestore, orderId);
   if (!storedOrder) return;
 
-  // A payment made since the previous run must place the order before its deadline is applied.
-  if (isAwaitingPayment(storedOrder)) await attemptPaymentSync(dependencies, storedOrder);
+  // A payment made since the previous run must place the order before its timeout is applied.
+  // A gateway failure throws here, which defers the timeout until the placement deadline.
+  if (isAwaitingPayment(storedOrder) && clock.getNow() < getPlacementDeadline(storedOrder)) {
+    await syncPayment(dependencies, storedOrder);
+  }
   const order = await commitOrderUpdate(dependencies, orderId, (currentOrder, now) =>
     applyTimeouts(currentOrder, settings, now),
   );
@@ -64,7 +69,10 @@ async function listUnsettledOrderIds(firestore: Firestore): Promise<Set<string>>
   return new Set(snapshots.flatMap(({ docs }) => docs.map(({ id }) => id)));
 }
 
-/** Applies timeouts, retries payment actions and deletes expired unpaid orders, each independently. */
+/**
+ * Applies timeouts, retries payment actions and deletes expired unpaid orders, each independently.
+ * Then retries unsent receipts.
+ */
 export async function reconcileOrders(dependencies: Dependencies): Promise<void> {
   const { firestore } = dependencies;
   const [settings, orderIds] = await Promise.all([
@@ -76,4 +84,5 @@ export async function reconcileOrders(dependencies: Dependencies): Promise<void>
       logError(`Order reconciliation failed: orderId=${orderId}`, error),
     ),
   );
+  await retryReceipts(dependencies, settings);
 }

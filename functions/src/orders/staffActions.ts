@@ -122,8 +122,9 @@ export function markCashPaid(
   { orderId }: ParsedCallInput<"markCashPaid">,
 ): Promise<Order> {
   return runStaffAction(context, orderId, (order) => {
-    if (order.paymentMethod !== "cash")
+    if (order.paymentMethod !== "cash") {
       throw new ApiError("invalid_transition", "This isn't a cash order.");
+    }
     if (order.paymentStatus === "paid") return order;
 
     if (!canMarkCashPaid(order)) throwIfRefused(createStatusRefusal(order));
@@ -150,6 +151,7 @@ export function refundOrder(
       ...order,
       ...getRefundChanges(order, amountPence),
       refunds: [...order.refunds, { refundId, amountPence }],
+      owedPence: usesPaymentGateway(order) ? order.owedPence + amountPence : 0,
       needsPaymentSync: usesPaymentGateway(order),
     };
   });

@@ -1,5 +1,6 @@
 import type { CallOutput, ParsedCallInput } from "@/domain/api";
 import { orderSchema, type Order } from "@/domain/orders";
+import type { Query } from "firebase-admin/firestore";
 import type { SignedInContext } from "../api/handlerTypes";
 import { readDocuments } from "../documents";
 import {
@@ -11,8 +12,14 @@ import {
 } from "./orderStore";
 import { omitServerFields } from "./storedOrder";
 
+/** An order that was never placed is visible only while the release of its authorisation fails. */
 export function isVisibleToStaff(order: Order): boolean {
-  return order.placedAt !== null;
+  return order.placedAt !== null || order.hasFailedRepayment;
+}
+
+async function readSortedOrders(query: Query): Promise<Order[]> {
+  const orders = await readDocuments(query, orderSchema);
+  return orders.sort((first, second) => first.number - second.number);
 }
 
 export async function getStaffOrder(
@@ -24,18 +31,21 @@ export async function getStaffOrder(
   return omitServerFields(order);
 }
 
-export async function listLiveOrders({ firestore }: SignedInContext): Promise<Order[]> {
-  const query = getOrderCollection(firestore).where("isLive", "==", true);
-  const orders = await readDocuments(query, orderSchema);
-  return orders.sort((first, second) => first.number - second.number);
+export function listLiveOrders({ firestore }: SignedInContext): Promise<Order[]> {
+  return readSortedOrders(getOrderCollection(firestore).where("isLive", "==", true));
+}
+
+export function listFailedRepayments({ firestore }: SignedInContext): Promise<Order[]> {
+  return readSortedOrders(getOrderCollection(firestore).where("hasFailedRepayment", "==", true));
 }
 
 export async function listOrderHistory(
   { firestore }: SignedInContext,
   { beforeNumber, orderNumber }: ParsedCallInput<"listOrderHistory">,
 ): Promise<CallOutput<"listOrderHistory">> {
-  if (orderNumber === null)
+  if (orderNumber === null) {
     return readOrderPage(queryOrdersInPhase(firestore, "finished"), beforeNumber);
+  }
 
   const query = getOrderCollection(firestore).where("number", "==", orderNumber);
   const orders = await readDocuments(query, orderSchema);

@@ -1,4 +1,4 @@
-import { idSchema, penceSchema } from "@/domain/fields";
+import { idSchema, instantSchema, penceSchema } from "@/domain/fields";
 import { orderSchema, type Order } from "@/domain/orders";
 import { z } from "zod";
 
@@ -13,6 +13,8 @@ export const storedOrderSchema = orderSchema.extend({
   refunds: z.array(z.object({ refundId: idSchema, amountPence: penceSchema })),
   /** True until `syncPayment` has confirmed that the gateway agrees with the order. */
   needsPaymentSync: z.boolean(),
+  /** When `retryReceipts` next sends the receipt email. Null when there is none to send. */
+  receiptRetryAt: instantSchema.nullable().default(null),
 });
 export type StoredOrder = z.infer<typeof storedOrderSchema>;
 
@@ -24,6 +26,7 @@ export function addServerFields(order: Order): StoredOrder {
     paymentUrl: null,
     refunds: [],
     needsPaymentSync: order.paymentStatus === "pending",
+    receiptRetryAt: null,
   };
 }
 

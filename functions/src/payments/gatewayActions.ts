@@ -1,7 +1,12 @@
 import { sumBy } from "@/domain/collections";
 import { isAwaitingCapture, isOrderTerminated } from "@/domain/orders";
 import type { StoredOrder } from "../orders/storedOrder";
-import { PaymentRefusedError, type PaymentGateway, type PaymentState } from "./paymentGateway";
+import {
+  PaymentRefusedError,
+  type GatewayPaymentStatus,
+  type PaymentGateway,
+  type PaymentState,
+} from "./paymentGateway";
 
 export type PaymentOutcome = PaymentState | "capture_refused";
 
@@ -23,6 +28,21 @@ function listRequiredRefunds(order: StoredOrder): StoredOrder["refunds"] {
     : order.refunds;
 }
 
+function listMissingRefunds(order: StoredOrder, refundIds: string[]): StoredOrder["refunds"] {
+  return listRequiredRefunds(order).filter(({ refundId }) => !refundIds.includes(refundId));
+}
+
+/** Returns the amount that `runGatewayActions` has to refund or release. */
+export function calculateOwedPence(
+  order: StoredOrder,
+  { state, refundIds }: GatewayPaymentStatus,
+): number {
+  if (state === "captured") {
+    return sumBy(listMissingRefunds(order, refundIds), ({ amountPence }) => amountPence);
+  }
+  return state === "authorised" && isOrderTerminated(order) ? order.totalPence : 0;
+}
+
 async function attemptCapture(
   gateway: PaymentGateway,
   orderId: string,
@@ -42,14 +62,10 @@ export async function runGatewayActions(
   gateway: PaymentGateway,
   order: StoredOrder,
   paymentRef: string,
+  { state, refundIds }: GatewayPaymentStatus,
 ): Promise<PaymentOutcome> {
-  const { state, refundIds } = await gateway.getPaymentStatus(paymentRef);
-
   if (state === "captured") {
-    const missingRefunds = listRequiredRefunds(order).filter(
-      ({ refundId }) => !refundIds.includes(refundId),
-    );
-    for (const refund of missingRefunds) {
+    for (const refund of listMissingRefunds(order, refundIds)) {
       const idempotencyKey = `${order.id}-refund-${refund.refundId}`;
       await gateway.refundPayment({ ...refund, paymentRef, idempotencyKey });
     }

@@ -7,7 +7,7 @@ import type { PaymentMethod } from "@/domain/orders";
  */
 export type PaymentState = "pending" | "declined" | "authorised" | "captured" | "released";
 
-type GatewayPaymentStatus = {
+export type GatewayPaymentStatus = {
   state: PaymentState;
   /** The `refundId` of every refund that the processor has accepted. */
   refundIds: string[];

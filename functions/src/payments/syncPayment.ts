@@ -5,7 +5,12 @@ import { readOrder } from "../orders/orderStore";
 import type { StoredOrder } from "../orders/storedOrder";
 import { commitOrderUpdate, transitionOrder } from "../orders/orderUpdates";
 import { requirePaymentGateway } from "./gatewayAccess";
-import { getRequiredRefundPence, runGatewayActions, type PaymentOutcome } from "./gatewayActions";
+import {
+  calculateOwedPence,
+  getRequiredRefundPence,
+  runGatewayActions,
+  type PaymentOutcome,
+} from "./gatewayActions";
 
 type PaymentSyncResult = { order: StoredOrder; outcome: PaymentOutcome };
 
@@ -30,7 +35,12 @@ function applyPaymentOutcome(order: StoredOrder, outcome: PaymentOutcome, now: D
   if (isAwaitingPayment(order)) return applyAuthorisationOutcome(order, outcome, now);
   if (outcome === "capture_refused") return transitionOrder(order, "capture_failure", now);
 
-  const syncedOrder = { ...order, needsPaymentSync: false };
+  const syncedOrder = {
+    ...order,
+    owedPence: 0,
+    hasFailedRepayment: false,
+    needsPaymentSync: false,
+  };
   if (outcome === "captured") {
     const refundedPence = getRequiredRefundPence(order);
     const paymentStatus = refundedPence === order.totalPence ? "refunded" : "paid";
@@ -38,6 +48,38 @@ function applyPaymentOutcome(order: StoredOrder, outcome: PaymentOutcome, now: D
   }
   const isReleased = isOrderTerminated(order) && order.paymentStatus !== "failed";
   return isReleased ? { ...syncedOrder, paymentStatus: "released" } : syncedOrder;
+}
+
+async function recordFailedRepayment(
+  dependencies: Dependencies,
+  order: StoredOrder,
+  owedPence: number,
+): Promise<void> {
+  if (order.hasFailedRepayment && order.owedPence === owedPence) return;
+  await commitOrderUpdate(dependencies, order.id, (storedOrder) =>
+    storedOrder.revision === order.revision
+      ? { ...storedOrder, owedPence, hasFailedRepayment: true }
+      : storedOrder,
+  );
+}
+
+/** Runs the gateway actions. A failure that leaves money owed is recorded for staff, then rethrown. */
+async function updateGateway(
+  dependencies: Dependencies,
+  order: StoredOrder,
+  paymentRef: string,
+): Promise<PaymentOutcome> {
+  let { owedPence } = order;
+  try {
+    const gateway = requirePaymentGateway(dependencies);
+    const gatewayStatus = await gateway.getPaymentStatus(paymentRef);
+    // The order does not know of a refund whose response was lost, or of a late authorisation.
+    owedPence = calculateOwedPence(order, gatewayStatus);
+    return await runGatewayActions(gateway, order, paymentRef, gatewayStatus);
+  } catch (error) {
+    if (owedPence > 0) await recordFailedRepayment(dependencies, order, owedPence);
+    throw error;
+  }
 }
 
 /** Makes the gateway agree with `order` and records the outcome. Safe to repeat and to run concurrently. */
@@ -49,7 +91,7 @@ export async function syncPayment(
   const outcome =
     order.paymentRef === null
       ? "pending"
-      : await runGatewayActions(requirePaymentGateway(dependencies), order, order.paymentRef);
+      : await updateGateway(dependencies, order, order.paymentRef);
 
   const currentOrder = await commitOrderUpdate(dependencies, order.id, (storedOrder, now) =>
     storedOrder.revision === order.revision

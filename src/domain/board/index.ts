@@ -6,4 +6,4 @@ export * from "./nextStep";
 export * from "./readyTime";
 export * from "./revisions";
 export * from "./termination";
-export { describeOrderTiming, formatInlineTime, isOrderOverdue } from "./timing";
+export * from "./timing";

@@ -23,6 +23,11 @@ export function getRefundablePence(order: Order): number {
   return order.paymentStatus === "paid" ? order.totalPence - order.refundedPence : 0;
 }
 
+/** Returns the part of `refundedPence` that the customer has been paid. */
+export function getConfirmedRefundPence({ refundedPence, owedPence }: Order): number {
+  return Math.max(0, refundedPence - owedPence);
+}
+
 export function findRefundRefusal(order: Order, amountPence: number): Refusal | null {
   const refundablePence = getRefundablePence(order);
   if (amountPence <= refundablePence) return null;

@@ -98,6 +98,10 @@ export const orderSchema = orderTotalsSchema.extend({
   paymentRef: z.string().nullable(),
   /** The sum of the refunds granted. The gateway may complete them later. */
   refundedPence: penceSchema,
+  /** What the gateway has yet to repay: unconfirmed refunds, or an authorisation to release. */
+  owedPence: penceSchema.default(0),
+  /** True from a failed attempt to repay `owedPence` until one succeeds. */
+  hasFailedRepayment: z.boolean().default(false),
   /** The shop's settings at placement. */
   prepMinutes: z.int(),
   deliveryMinutes: z.int(),

@@ -12,6 +12,7 @@ const authorisedOrder = buildTrackedOrder("placed", {
   paymentStatus: "authorised",
 });
 const paidOrder = buildTrackedOrder("ready", PAID_CARD_FIELDS);
+const cancelledDuringCaptureOrder = buildTerminatedOrder(authorisedOrder, "staff_cancellation");
 const freeOrder = { ...paidOrder, totalPence: 0 };
 
 describe("describePayment", () => {
@@ -25,6 +26,7 @@ describe("describePayment", () => {
     ["Paid by card", paidOrder],
     ["Paid by wallet", { ...paidOrder, paymentMethod: "wallet" }],
     ["Not charged", buildTerminatedOrder(authorisedOrder, "staff_rejection")],
+    ["Going back to card", cancelledDuringCaptureOrder],
     ["Payment failed", buildTerminatedOrder(authorisedOrder, "capture_failure")],
     ["Refunded", { ...paidOrder, paymentStatus: "refunded" }],
     ["Nothing to pay", freeOrder],
@@ -34,7 +36,7 @@ describe("describePayment", () => {
 });
 
 describe("describePaymentOutcome", () => {
-  test("returns null for an order that is going to plan", () => {
+  test("returns null for an order that is neither terminated nor refunded", () => {
     expect(describePaymentOutcome(paidOrder)).toBeNull();
   });
 
@@ -56,6 +58,18 @@ describe("describePaymentOutcome", () => {
   test("names the full refund of a staff cancellation", () => {
     expect(describePaymentOutcome(buildTerminatedOrder(paidOrder, "staff_cancellation"))).toContain(
       "refunded £8.50 to your card",
+    );
+  });
+
+  test("does not report an unconfirmed refund as complete", () => {
+    const order = buildTerminatedOrder(paidOrder, "staff_cancellation", { owedPence: 850 });
+
+    expect(describePaymentOutcome(order)).toContain("We're refunding £8.50");
+  });
+
+  test("does not deny a charge while the outcome of the capture is unknown", () => {
+    expect(describePaymentOutcome(cancelledDuringCaptureOrder)).toBe(
+      "If we've taken the £8.50, it will go back to your card.",
     );
   });
 

@@ -49,6 +49,10 @@ describe("createReceipt", () => {
     ]);
   });
 
+  test("lists only the confirmed part of the refunds", () => {
+    expect(buildReceipt({ refundedPence: 350, owedPence: 250 }).refund).toBe("−£1.00");
+  });
+
   test("dates the order in the shop's time zone", () => {
     expect(buildReceipt({ createdAt: "2027-07-01T23:30:00.000Z" }).orderDetails).toContainEqual({
       label: "Placed",

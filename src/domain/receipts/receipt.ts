@@ -2,7 +2,7 @@ import { formatPhoneNumber } from "../accounts";
 import { describeAllergenSummary, formatAllergens } from "../allergens";
 import { sumQuantities } from "../basket";
 import { formatPence } from "../money";
-import { listOptionLabels, type Order, type OrderLine } from "../orders";
+import { getConfirmedRefundPence, listOptionLabels, type Order, type OrderLine } from "../orders";
 import { calculateLineTotalPence } from "../pricing";
 import { formatCalendarDate, formatShopTime, getShopDate } from "../schedule";
 import type { ShopSettings } from "../settings";
@@ -95,6 +95,7 @@ function listPriceRows(order: Order): ReceiptRow[] {
 }
 
 export function createReceipt(order: Order, settings: ShopSettings): Receipt {
+  const refundPence = getConfirmedRefundPence(order);
   return {
     shopContactLines: [formatShopAddress(settings), formatPhoneNumber(settings.phone)].filter(
       Boolean,
@@ -107,7 +108,7 @@ export function createReceipt(order: Order, settings: ShopSettings): Receipt {
     })),
     priceRows: listPriceRows(order),
     total: formatPence(order.totalPence),
-    refund: order.refundedPence > 0 ? `−${formatPence(order.refundedPence)}` : null,
+    refund: refundPence > 0 ? `−${formatPence(refundPence)}` : null,
     declaredAllergies: order.allergies.length > 0 ? formatAllergens(order.allergies) : null,
   };
 }

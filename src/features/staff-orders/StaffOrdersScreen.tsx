@@ -8,6 +8,7 @@ import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { BoardHeader } from "./components/board/BoardHeader";
 import { PhoneBoard, PhoneBoardSkeleton } from "./components/board/PhoneBoard";
+import { RepaymentNotice } from "./components/board/RepaymentNotice";
 import { TabletBoard, TabletBoardSkeleton } from "./components/board/TabletBoard";
 import { useBoardQuery, useIsPollFailing } from "./hooks/useBoardQuery";
 
@@ -46,6 +47,7 @@ export function StaffOrdersScreen(): ReactNode {
       <BoardHeader now={now} />
       <PauseNotice className="mx-4 mb-3" />
       <SetupReminder className="mx-4 mb-3" />
+      <RepaymentNotice className="mx-4 mb-3" />
       <BoardContent now={now} />
     </Screen>
   );

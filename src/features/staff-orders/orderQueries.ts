@@ -7,6 +7,9 @@ import { shallow } from "zustand/shallow";
 
 const BOARD_QUERY_KEY = ["listLiveOrders", {}];
 
+/** The server retries a failed refund or release once a minute. */
+export const REPAYMENT_POLL_INTERVAL_MS = 30_000;
+
 function getOrderQueryKey(orderId: string): QueryKey {
   return ["getStaffOrder", { orderId }];
 }

@@ -23,6 +23,8 @@ export const orderCalls = {
   getStaffOrder: { role: "staff", input: orderIdSchema, output: orderSchema },
   /** Every order in progress, and completed orders whose cash is unpaid. */
   listLiveOrders: { role: "staff", input: emptySchema, output: z.array(orderSchema) },
+  /** The orders whose refund or release has failed and is being retried. */
+  listFailedRepayments: { role: "staff", input: emptySchema, output: z.array(orderSchema) },
   /** With `orderNumber`, returns only that order. */
   listOrderHistory: {
     role: "staff",

@@ -1,5 +1,5 @@
 import { formatPence } from "@/domain/money";
-import type { Order } from "@/domain/orders";
+import { getConfirmedRefundPence, type Order } from "@/domain/orders";
 import { formatRelativeDay, formatShopTime } from "@/domain/schedule";
 import { Badge, Text } from "@/ui";
 import type { ReactNode } from "react";
@@ -14,6 +14,7 @@ export function HistoryRow({ order, now, timezone }: Props): ReactNode {
   const placedText = `${formatRelativeDay(placedAt, now, timezone)} ${formatShopTime(placedAt, timezone)}`;
   // Unlike any other cancellation, a no-show keeps its payment.
   const statusLabel = order.terminationCause === "no_show" ? "No-show" : getStaffStatusLabel(order);
+  const refundPence = getConfirmedRefundPence(order);
 
   return (
     <Pressable
@@ -32,11 +33,13 @@ export function HistoryRow({ order, now, timezone }: Props): ReactNode {
           variant="small"
           color="muted"
         >{`${placedText} · ${formatPence(order.totalPence)}`}</Text>
-        {order.refundedPence > 0 && (
-          <Text
-            variant="small"
-            color="danger"
-          >{`${formatPence(order.refundedPence)} refunded`}</Text>
+        {refundPence > 0 && (
+          <Text variant="small" color="danger">{`${formatPence(refundPence)} refunded`}</Text>
+        )}
+        {order.owedPence > 0 && (
+          <Text variant="smallStrong" color="warning">
+            {`We still owe ${formatPence(order.owedPence)}`}
+          </Text>
         )}
         {order.paymentStatus === "cash_due" && (
           <Text variant="small" color="warning">

@@ -37,7 +37,11 @@ export function useOrderMutation(order: Order, { onSuccess, onError }: Callbacks
     async onSettled() {
       // A cache write restarts the poll interval, so a run of taps would otherwise delay new orders.
       void refreshBoard(queryClient);
-      void invalidateCalls(queryClient, ["getStaffOrder", "listOrderHistory"]);
+      void invalidateCalls(queryClient, [
+        "getStaffOrder",
+        "listOrderHistory",
+        "listFailedRepayments",
+      ]);
       // The change stays pending, so that a double tap cannot take the next step too.
       await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
     },

@@ -12,6 +12,9 @@ import { getStaffStatusLabel } from "../../orderDisplay";
 
 function PaymentBadge({ order }: { order: Order }): ReactNode {
   const total = formatPence(order.totalPence);
+  if (order.owedPence > 0) {
+    return <Badge tone="warning" label={`We still owe ${formatPence(order.owedPence)}`} />;
+  }
   if (order.refundedPence > 0) {
     return <Badge label={`Refunded ${formatPence(order.refundedPence)}`} />;
   }

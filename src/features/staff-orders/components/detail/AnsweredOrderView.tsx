@@ -9,7 +9,7 @@ import { AllergyPanel } from "./AllergyPanel";
 import { CustomerCard } from "./CustomerCard";
 import { KitchenLinesCard } from "./KitchenLinesCard";
 import { OrderActionList, type OrderSheetName } from "./OrderActionList";
-import { ScheduleNotice, StatusNotice } from "./OrderNotices";
+import { OwedAmountNotice, ScheduleNotice, StatusNotice } from "./OrderNotices";
 
 function StatusHistory({ order }: { order: Order }): ReactNode {
   const now = useNow();
@@ -42,6 +42,7 @@ export function AnsweredOrderView({ order, onOpenSheet, onRefresh }: Props): Rea
       footer={isOrderLive(order) && <NextStepButton order={order} variant="primary" />}
     >
       <StatusNotice order={order} />
+      <OwedAmountNotice order={order} />
       <AllergyPanel allergies={order.allergies} />
       <ScheduleNotice order={order} />
       <KitchenLinesCard order={order} />

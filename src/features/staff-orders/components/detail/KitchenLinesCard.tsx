@@ -1,8 +1,14 @@
 import type { Allergen } from "@/domain/allergens";
 import { describeAllergyWarning, describeLineAllergens } from "@/domain/board";
 import { formatPence } from "@/domain/money";
-import type { Order, OrderLine, PaymentStatus } from "@/domain/orders";
-import { describePayment } from "@/domain/receipts";
+import {
+  getConfirmedRefundPence,
+  type Order,
+  type OrderLine,
+  type PaymentStatus,
+} from "@/domain/orders";
+import { calculateLineTotalPence } from "@/domain/pricing";
+import { describePayment, formatLineTitle } from "@/domain/receipts";
 import { PriceAdjustmentRows } from "@/features/shop";
 import { AmountRow, Badge, Card, Divider, Text, type Tone } from "@/ui";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
@@ -23,8 +29,8 @@ function KitchenLine({ line, allergies }: { line: OrderLine; allergies: Allergen
     <View>
       <AmountRow
         variant="bodyStrong"
-        label={`${line.quantity} × ${line.nameSnapshot}`}
-        amount={formatPence(line.unitPricePence * line.quantity)}
+        label={formatLineTitle(line)}
+        amount={formatPence(calculateLineTotalPence(line))}
       />
       <LineInstructions line={line} />
       {allergenList !== null && (
@@ -42,6 +48,7 @@ function KitchenLine({ line, allergies }: { line: OrderLine; allergies: Allergen
 }
 
 export function KitchenLinesCard({ order }: { order: Order }): ReactNode {
+  const refundPence = getConfirmedRefundPence(order);
   return (
     <Card className="gap-2">
       {order.lines.map((line, index) => (
@@ -53,12 +60,11 @@ export function KitchenLinesCard({ order }: { order: Order }): ReactNode {
         <Badge tone={PAYMENT_TONES[order.paymentStatus]} label={describePayment(order)} />
         <Text variant="subheading">{formatPence(order.totalPence)}</Text>
       </View>
-      {order.refundedPence > 0 && (
-        <AmountRow
-          label="Refunded"
-          amount={`−${formatPence(order.refundedPence)}`}
-          color="danger"
-        />
+      {refundPence > 0 && (
+        <AmountRow label="Refunded" amount={`−${formatPence(refundPence)}`} color="danger" />
+      )}
+      {order.owedPence > 0 && (
+        <AmountRow label="We still owe" amount={formatPence(order.owedPence)} color="warning" />
       )}
     </Card>
   );

@@ -4,12 +4,14 @@ import {
   formatInlineTime,
   isCookingDeferred,
 } from "@/domain/board";
+import { formatPence } from "@/domain/money";
 import { getCookingDueAt, isOrderInProgress, isOrderTerminated, type Order } from "@/domain/orders";
 import { formatShopTime } from "@/domain/schedule";
 import { useNow, useShopSettings } from "@/features/shop";
 import { Notice, Text, TONES, useAnnouncement } from "@/ui";
 import { clsx } from "clsx";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { getOrderTone, getStaffStatusLabel } from "../../orderDisplay";
@@ -45,6 +47,19 @@ export function StatusNotice({ order }: { order: Order }): ReactNode {
         <Text variant="small" color={color}>{`“${order.rejectReason}”`}</Text>
       ) : null}
     </View>
+  );
+}
+
+/** Renders nothing unless the order's refund or release is failing. */
+export function OwedAmountNotice({ order }: { order: Order }): ReactNode {
+  if (!order.hasFailedRepayment) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon={Undo2}
+      title={`${formatPence(order.owedPence)} hasn't gone back to the customer's card.`}
+      message="We try again every minute, so don't pay it in cash. If this lasts an hour, tell a manager."
+    />
   );
 }
 

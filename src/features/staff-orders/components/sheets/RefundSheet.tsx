@@ -12,6 +12,10 @@ const refundFormSchema = apiContract.refundOrder.input.pick({ amountPence: true 
 
 /** The total is unchanged when the server took the call as the retry of a refund already shown. */
 function describeRefundResult(order: Order, refundedOrder: Order): string {
+  if (refundedOrder.owedPence > 0) {
+    const owedAmount = formatPence(refundedOrder.owedPence);
+    return `Order ${order.number}: ${owedAmount} hasn't gone back yet. We'll keep trying.`;
+  }
   const total = formatPence(refundedOrder.refundedPence);
   return refundedOrder.refundedPence === order.refundedPence
     ? `That refund had already gone through. The total refunded is still ${total}.`
@@ -37,9 +41,7 @@ export function RefundSheet({ order, onClose }: { order: Order; onClose(): void 
   });
 
   const earlierRefunds =
-    order.refundedPence > 0
-      ? ` ${formatPence(order.refundedPence)} has already been refunded.`
-      : "";
+    order.refundedPence > 0 ? ` Earlier refunds total ${formatPence(order.refundedPence)}.` : "";
   return (
     <Sheet title={`Refund order ${order.number}`} onClose={onClose}>
       <Text color="muted">
