@@ -4,7 +4,7 @@ import { generateEmailAddress } from "../../dev/testing/testBackend";
 import { captureScreen, test } from "../support";
 import { pressButtons } from "../support/actions";
 import { openBoard } from "../support/board";
-import { captureLoadingAndError } from "../support/staffCapture";
+import { captureLoadingAndError, captureStaffScreen } from "../support/staffCapture";
 
 test("settings and pause", async ({ page, backend }) => {
   await openBoard(page, backend, { role: "manager", path: "/staff/settings" });
@@ -58,6 +58,16 @@ test("hours, delivery and closed dates", async ({ page, backend }) => {
   await pressButtons(page, "Close on these days");
   await page.getByText("4 days").waitFor();
   await captureScreen(page, "settings-closed-dates");
+});
+
+test("edit conflict", async ({ page, backend }) => {
+  const { api } = await openBoard(page, backend, { role: "manager", path: "/staff/manage/hours" });
+  await page.getByRole("switch", { name: "Open on Monday" }).click();
+  const { hours, revisions } = buildSettings();
+  const sat = [{ open: "12:00", close: "14:00" }, ...hours.sat];
+  await api.call("updateOpeningHours", { ...hours, revision: revisions.hours, tue: [], sat });
+  await pressButtons(page, "Save");
+  await captureStaffScreen(page, "settings-conflict", "Their changes");
 });
 
 test("team", async ({ page, backend }) => {

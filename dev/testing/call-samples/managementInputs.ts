@@ -1,10 +1,11 @@
 import type { CallInput } from "@/domain/api";
-import { UNSAVED_REVISION } from "@/domain/menu-editing";
+import { UNSAVED_REVISION, type Revisioned } from "@/domain/revisions";
 import {
   deliverySettingsSchema,
   kitchenSettingsSchema,
   openingHoursSchema,
   shopDetailsSchema,
+  type SettingsSection,
 } from "@/domain/settings";
 import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
@@ -30,6 +31,7 @@ function buildCategoryInput(): CallInput<"saveCategory"> {
 function buildDealInput(): CallInput<"saveDeal"> {
   return {
     id: randomUUID(),
+    revision: UNSAVED_REVISION,
     code: "",
     title: "New Year",
     type: "percent",
@@ -45,6 +47,16 @@ async function createDeal({ manager }: SampleContext): Promise<{ id: string }> {
   const input = buildDealInput();
   await manager.api.call("saveDeal", input);
   return { id: input.id };
+}
+
+/** Returns the fields of every section. A section's schema strips those of the others. */
+async function buildSectionFields(
+  { manager }: SampleContext,
+  section: SettingsSection,
+): Promise<Revisioned> {
+  const { revisions } = (await manager.api.call("getSettings", {})).settings;
+  const settings = buildSettings();
+  return { ...settings, ...settings.hours, revision: revisions[section] };
 }
 
 export const managementInputs = {
@@ -73,12 +85,16 @@ export const managementInputs = {
   setDealActive: async (context) => ({ ...(await createDeal(context)), active: false }),
   deleteDeal: createDeal,
   setPause: () => ({ pause: "resume" }),
-  updateShopDetails: () => shopDetailsSchema.parse(buildSettings()),
-  updateOpeningHours: () => openingHoursSchema.parse(buildSettings()),
+  updateShopDetails: async (context) =>
+    shopDetailsSchema.parse(await buildSectionFields(context, "details")),
+  updateOpeningHours: async (context) =>
+    openingHoursSchema.parse(await buildSectionFields(context, "hours")),
   addClosedDates: () => DATE_RANGE,
   removeClosedDates: () => DATE_RANGE,
-  updateDeliverySettings: () => deliverySettingsSchema.parse(buildSettings()),
-  updateKitchenSettings: () => kitchenSettingsSchema.parse(buildSettings()),
+  updateDeliverySettings: async (context) =>
+    deliverySettingsSchema.parse(await buildSectionFields(context, "delivery")),
+  updateKitchenSettings: async (context) =>
+    kitchenSettingsSchema.parse(await buildSectionFields(context, "kitchen")),
   listTeam: () => ({}),
   grantRole: () => ({ email: TEAM_MEMBER_EMAIL, role: "staff" }),
   async removeRole({ manager }) {

@@ -1,13 +1,14 @@
 import { ApiError, type CallOutput, type ParsedCallInput } from "@/domain/api";
-import { dealSchema } from "@/domain/deals";
+import { dealSchema, storedDealSchema } from "@/domain/deals";
 import { convertToDeal } from "@/domain/menu-editing";
+import { isAlreadyApplied, requireCurrentRevision } from "@/domain/revisions";
 import type { SignedInContext } from "../api/handlerTypes";
 import { readDocument, readDocuments } from "../documents";
 import { readSettings } from "../settings/settingsStore";
 import { getDealCollection } from "./dealStore";
 
 export function listDeals({ firestore }: SignedInContext): Promise<CallOutput<"listDeals">> {
-  return readDocuments(getDealCollection(firestore).orderBy("validTo", "desc"), dealSchema);
+  return readDocuments(getDealCollection(firestore).orderBy("validTo", "desc"), storedDealSchema);
 }
 
 export async function saveDeal(
@@ -21,6 +22,10 @@ export async function saveDeal(
 
   // The transaction stops two concurrent saves from both taking one code.
   await firestore.runTransaction(async (transaction) => {
+    const storedDeal = await readDocument(reference, storedDealSchema, transaction);
+    if (storedDeal && isAlreadyApplied(storedDeal, deal)) return;
+    requireCurrentRevision(deal.revision, storedDeal?.revision, "deal");
+
     if (deal.code !== null) {
       const query = collection.where("code", "==", deal.code);
       const dealsWithCode = await readDocuments(query, dealSchema, transaction);
@@ -29,8 +34,11 @@ export async function saveDeal(
         throw new ApiError("already_exists", `“${otherDeal.title}” already uses this code.`);
       }
     }
-    const storedDeal = await readDocument(reference, dealSchema, transaction);
-    transaction.set(reference, { ...deal, active: storedDeal?.active ?? true });
+    transaction.set(reference, {
+      ...deal,
+      revision: deal.revision + 1,
+      active: storedDeal?.active ?? true,
+    });
   });
   return {};
 }
@@ -40,8 +48,9 @@ export async function setDealActive(
   { id, active }: ParsedCallInput<"setDealActive">,
 ): Promise<CallOutput<"setDealActive">> {
   const reference = getDealCollection(firestore).doc(id);
-  if (!(await reference.get()).exists)
+  if (!(await reference.get()).exists) {
     throw new ApiError("not_found", "That deal has been deleted.");
+  }
   await reference.update({ active });
   return {};
 }

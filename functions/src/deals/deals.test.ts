@@ -1,4 +1,5 @@
 import { convertToDealInput } from "@/domain/menu-editing";
+import { UNSAVED_REVISION } from "@/domain/revisions";
 import { randomUUID } from "node:crypto";
 import { buildDeal, buildSettings, TEST_NOW } from "../../../dev/testing/builders";
 import { setUpMenuManager } from "../../../dev/testing/setUpMenuManager";
@@ -9,7 +10,8 @@ const { backend } = manager;
 const deal = buildDeal();
 
 function saveDeal(changes = {}) {
-  return manager.call("saveDeal", { ...convertToDealInput(deal, "Europe/London"), ...changes });
+  const input = convertToDealInput({ ...deal, revision: UNSAVED_REVISION }, "Europe/London");
+  return manager.call("saveDeal", { ...input, ...changes });
 }
 
 async function getCustomerDeals(dealCode = null) {
@@ -63,9 +65,36 @@ describe("saveDeal", () => {
     await saveDeal();
     await manager.call("setDealActive", { id: deal.id, active: false });
 
-    await saveDeal({ value: 15 });
+    await saveDeal({ revision: 1, value: 15 });
 
     expect(await manager.call("listDeals", {})).toMatchObject([{ value: 15, active: false }]);
+  });
+
+  test("refuses an edit that started before another was saved", async () => {
+    await saveDeal();
+    await saveDeal({ revision: 1, value: 15 });
+
+    await expect(saveDeal({ revision: 1, value: 20 })).rejects.toMatchObject({
+      errorCode: "edit_conflict",
+    });
+  });
+
+  test("does not restore a deal that was deleted during the edit", async () => {
+    await saveDeal();
+    await manager.call("deleteDeal", { id: deal.id });
+
+    await expect(saveDeal({ revision: 1 })).rejects.toThrow(
+      "This deal was deleted while you were editing it.",
+    );
+  });
+
+  test("edits a deal that was stored without a revision", async () => {
+    await backend.seed({ deals: [deal] });
+    const [{ revision }] = await manager.call("listDeals", {});
+
+    await saveDeal({ revision, value: 15 });
+
+    expect(await getCustomerDeals()).toMatchObject([{ value: 15 }]);
   });
 });
 

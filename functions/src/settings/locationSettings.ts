@@ -4,11 +4,11 @@ import { getMaxDeliveryRadiusM, type ShopSettings } from "@/domain/settings";
 import type { SignedInContext } from "../api/handlerTypes";
 import { findPostcodeCoordinates } from "../geocoding/locateAddress";
 import type { PostcodeArea } from "../geocoding/postcodeArea";
-import { updateSettings } from "./settingsStore";
+import { updateSection } from "./settingsStore";
 
 /** Refuses `settings` that offer delivery anywhere that `postcodeArea` does not cover. */
-function requireCoveredZone(settings: ShopSettings, postcodeArea: PostcodeArea): void {
-  if (!settings.deliveryEnabled) return;
+function requireCoveredZone(settings: ShopSettings, postcodeArea: PostcodeArea | null): void {
+  if (!settings.deliveryEnabled || !postcodeArea) return;
   const shop = getShopCoordinates(settings);
   if (!shop) {
     throw new ApiError(
@@ -27,23 +27,20 @@ function requireCoveredZone(settings: ShopSettings, postcodeArea: PostcodeArea):
 
 export function updateShopDetails(
   { firestore, postcodeArea }: SignedInContext,
-  details: ParsedCallInput<"updateShopDetails">,
+  { revision, ...details }: ParsedCallInput<"updateShopDetails">,
 ): Promise<ShopSettings> {
   const coordinates = findPostcodeCoordinates(postcodeArea, details.postcode);
-  const changes = {
-    ...details,
-    shopLat: coordinates?.lat ?? null,
-    shopLng: coordinates?.lng ?? null,
-  };
-  return updateSettings(firestore, (settings) => {
-    if (postcodeArea) requireCoveredZone({ ...settings, ...changes }, postcodeArea);
-    return changes;
+  return updateSection(firestore, {
+    section: "details",
+    revision,
+    changes: { ...details, shopLat: coordinates?.lat ?? null, shopLng: coordinates?.lng ?? null },
+    validateSettings: (settings) => requireCoveredZone(settings, postcodeArea),
   });
 }
 
 export async function updateDeliverySettings(
   { firestore, postcodeArea }: SignedInContext,
-  changes: ParsedCallInput<"updateDeliverySettings">,
+  { revision, ...changes }: ParsedCallInput<"updateDeliverySettings">,
 ): Promise<ShopSettings> {
   if (changes.deliveryEnabled && !postcodeArea) {
     throw new ApiError(
@@ -51,8 +48,10 @@ export async function updateDeliverySettings(
       "This app has no map of your area yet, so it offers collection only.",
     );
   }
-  return updateSettings(firestore, (settings) => {
-    if (postcodeArea) requireCoveredZone({ ...settings, ...changes }, postcodeArea);
-    return { ...changes, collectionOnlyConfirmed: !changes.deliveryEnabled };
+  return updateSection(firestore, {
+    section: "delivery",
+    revision,
+    changes: { ...changes, collectionOnlyConfirmed: !changes.deliveryEnabled },
+    validateSettings: (settings) => requireCoveredZone(settings, postcodeArea),
   });
 }

@@ -8,7 +8,7 @@ import {
   type ShopSettings,
 } from "@/domain/settings";
 import type { SignedInContext } from "../api/handlerTypes";
-import { updateSettings } from "./settingsStore";
+import { updateSection, updateSettings } from "./settingsStore";
 
 export function setPause(
   { firestore, clock }: SignedInContext,
@@ -22,16 +22,16 @@ export function setPause(
 
 export function updateOpeningHours(
   { firestore }: SignedInContext,
-  changes: ParsedCallInput<"updateOpeningHours">,
+  { revision, ...hours }: ParsedCallInput<"updateOpeningHours">,
 ): Promise<ShopSettings> {
-  return updateSettings(firestore, () => changes);
+  return updateSection(firestore, { section: "hours", revision, changes: { hours } });
 }
 
 export function updateKitchenSettings(
   { firestore }: SignedInContext,
-  changes: ParsedCallInput<"updateKitchenSettings">,
+  { revision, ...changes }: ParsedCallInput<"updateKitchenSettings">,
 ): Promise<ShopSettings> {
-  return updateSettings(firestore, () => changes);
+  return updateSection(firestore, { section: "kitchen", revision, changes });
 }
 
 export function addClosedDates(

@@ -1,6 +1,8 @@
+import { UNSAVED_REVISION } from "@/domain/revisions";
 import { DEFAULT_SHOP_SETTINGS } from "@/domain/settings";
 import { buildDailyHours, buildSettings } from "../../../dev/testing/builders";
 import { setUpTestBackend } from "../../../dev/testing/setUpTestBackend";
+import { getSettingsReference } from "./settingsStore";
 
 const SHOP_DETAILS = { addressLine: "12 Lantern Lane", postcode: "LW1 1AA", phone: "07700 900100" };
 const KITCHEN_SETTINGS = { prepMinutes: 25, maxOrdersPerSlot: 4, autoRejectMinutes: 15 };
@@ -21,25 +23,33 @@ beforeEach(async () => {
   ({ api } = await backend.createUser("manager"));
 });
 
+function saveSection(callName, fields) {
+  return api.call(callName, { revision: UNSAVED_REVISION, ...fields });
+}
+
 async function fetchSettings() {
   return (await backend.api.call("getSettings", {})).settings;
 }
 
 test("the first saved section keeps the defaults of the others", async () => {
-  await api.call("updateOpeningHours", { hours: HOURS });
+  await saveSection("updateOpeningHours", HOURS);
 
-  expect(await fetchSettings()).toEqual({ ...DEFAULT_SHOP_SETTINGS, hours: HOURS });
+  expect(await fetchSettings()).toEqual({
+    ...DEFAULT_SHOP_SETTINGS,
+    hours: HOURS,
+    revisions: { ...DEFAULT_SHOP_SETTINGS.revisions, hours: 1 },
+  });
 });
 
 test.each([
   ["updateShopDetails", SHOP_DETAILS],
-  ["updateOpeningHours", { hours: HOURS }],
+  ["updateOpeningHours", HOURS],
   ["updateDeliverySettings", DELIVERY_SETTINGS],
   ["updateKitchenSettings", KITCHEN_SETTINGS],
 ])("%s does not undo a pause", async (callName, input) => {
   await backend.seed({ settings: buildSettings({ paused: true }) });
 
-  await api.call(callName, { ...input, paused: false });
+  await saveSection(callName, { ...input, paused: false });
 
   expect((await fetchSettings()).paused).toBe(true);
 });
@@ -48,11 +58,44 @@ test("concurrent saves of two sections both take effect", async () => {
   await backend.seed({ settings: buildSettings() });
 
   await Promise.all([
-    api.call("updateKitchenSettings", KITCHEN_SETTINGS),
-    api.call("updateDeliverySettings", DELIVERY_SETTINGS),
+    saveSection("updateKitchenSettings", KITCHEN_SETTINGS),
+    saveSection("updateDeliverySettings", DELIVERY_SETTINGS),
   ]);
 
   expect(await fetchSettings()).toMatchObject({ ...KITCHEN_SETTINGS, ...DELIVERY_SETTINGS });
+});
+
+describe.each([
+  ["updateShopDetails", { ...SHOP_DETAILS, addressLine: "1 Mill Lane" }, { phone: "07700 900101" }],
+  ["updateOpeningHours", HOURS, { mon: [] }],
+  ["updateDeliverySettings", DELIVERY_SETTINGS, { deliveryFeePence: 0 }],
+  ["updateKitchenSettings", KITCHEN_SETTINGS, { prepMinutes: 40 }],
+])("after a save, %s", (callName, fields, changes) => {
+  beforeEach(async () => {
+    await backend.seed({ settings: buildSettings() });
+    await saveSection(callName, fields);
+  });
+
+  test("refuses a different edit of the previous revision", async () => {
+    await expect(saveSection(callName, { ...fields, ...changes })).rejects.toMatchObject({
+      errorCode: "edit_conflict",
+    });
+  });
+
+  test("accepts a retry and changes nothing", async () => {
+    const settings = await fetchSettings();
+
+    expect(await saveSection(callName, fields)).toEqual(settings);
+  });
+});
+
+test("edits settings that were stored without revisions", async () => {
+  const { revisions, ...storedSettings } = buildSettings();
+  await getSettingsReference(backend.firestore).set(storedSettings);
+
+  await saveSection("updateKitchenSettings", { ...KITCHEN_SETTINGS, revision: revisions.kitchen });
+
+  expect(await fetchSettings()).toMatchObject(KITCHEN_SETTINGS);
 });
 
 describe("setPause", () => {
@@ -78,7 +121,7 @@ describe("setPause", () => {
 
 describe("updateShopDetails", () => {
   test("locates the postcode", async () => {
-    await api.call("updateShopDetails", { ...SHOP_DETAILS, postcode: "lw11aa" });
+    await saveSection("updateShopDetails", { ...SHOP_DETAILS, postcode: "lw11aa" });
 
     expect(await fetchSettings()).toMatchObject({
       postcode: "LW1 1AA",
@@ -90,7 +133,7 @@ describe("updateShopDetails", () => {
   test("saves the address without coordinates when no area is imported", async () => {
     backend.overrideDependencies({ postcodeArea: null });
 
-    await api.call("updateShopDetails", SHOP_DETAILS);
+    await saveSection("updateShopDetails", SHOP_DETAILS);
 
     expect(await fetchSettings()).toMatchObject({ postcode: "LW1 1AA", shopLat: null });
   });
@@ -99,7 +142,7 @@ describe("updateShopDetails", () => {
     await backend.seed({ settings: buildSettings() });
 
     await expect(
-      api.call("updateShopDetails", { ...SHOP_DETAILS, postcode: "LW1 9ZZ" }),
+      saveSection("updateShopDetails", { ...SHOP_DETAILS, postcode: "LW1 9ZZ" }),
     ).rejects.toMatchObject({ errorCode: "postcode_not_found" });
   });
 
@@ -107,7 +150,7 @@ describe("updateShopDetails", () => {
     await backend.seed({ settings: buildSettings() });
 
     await expect(
-      api.call("updateShopDetails", { ...SHOP_DETAILS, postcode: "LW4 2ZZ" }),
+      saveSection("updateShopDetails", { ...SHOP_DETAILS, postcode: "LW4 2ZZ" }),
     ).rejects.toThrow("reaches 500 m from LW4 2ZZ");
   });
 });
@@ -116,7 +159,7 @@ describe("updateDeliverySettings", () => {
   test("accepts a radius equal to the bundled area's", async () => {
     await backend.seed({ settings: buildSettings() });
 
-    await api.call("updateDeliverySettings", { ...DELIVERY_SETTINGS, deliveryRadiusM: 5000 });
+    await saveSection("updateDeliverySettings", { ...DELIVERY_SETTINGS, deliveryRadiusM: 5000 });
 
     expect((await fetchSettings()).deliveryRadiusM).toBe(5000);
   });
@@ -125,12 +168,12 @@ describe("updateDeliverySettings", () => {
     await backend.seed({ settings: buildSettings() });
 
     await expect(
-      api.call("updateDeliverySettings", { ...DELIVERY_SETTINGS, deliveryRadiusM: 5001 }),
+      saveSection("updateDeliverySettings", { ...DELIVERY_SETTINGS, deliveryRadiusM: 5001 }),
     ).rejects.toThrow("reaches 5 km");
   });
 
   test("refuses delivery before the shop is located", async () => {
-    await expect(api.call("updateDeliverySettings", DELIVERY_SETTINGS)).rejects.toMatchObject({
+    await expect(saveSection("updateDeliverySettings", DELIVERY_SETTINGS)).rejects.toMatchObject({
       errorCode: "postcode_not_found",
     });
   });
@@ -138,13 +181,13 @@ describe("updateDeliverySettings", () => {
   test("refuses delivery when no area is imported", async () => {
     backend.overrideDependencies({ postcodeArea: null });
 
-    await expect(api.call("updateDeliverySettings", DELIVERY_SETTINGS)).rejects.toMatchObject({
+    await expect(saveSection("updateDeliverySettings", DELIVERY_SETTINGS)).rejects.toMatchObject({
       errorCode: "delivery_unavailable",
     });
   });
 
   test("records collection only as the manager's choice", async () => {
-    await api.call("updateDeliverySettings", { ...DELIVERY_SETTINGS, deliveryEnabled: false });
+    await saveSection("updateDeliverySettings", { ...DELIVERY_SETTINGS, deliveryEnabled: false });
 
     expect((await fetchSettings()).collectionOnlyConfirmed).toBe(true);
   });

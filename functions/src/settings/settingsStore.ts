@@ -1,4 +1,10 @@
-import { DEFAULT_SHOP_SETTINGS, shopSettingsSchema, type ShopSettings } from "@/domain/settings";
+import { isAlreadyApplied, requireCurrentRevision } from "@/domain/revisions";
+import {
+  DEFAULT_SHOP_SETTINGS,
+  shopSettingsSchema,
+  type SettingsSection,
+  type ShopSettings,
+} from "@/domain/settings";
 import type { DocumentReference, Firestore, Transaction } from "firebase-admin/firestore";
 import { readDocument } from "../documents";
 
@@ -28,5 +34,26 @@ export function updateSettings(
     const updatedSettings = { ...settings, ...getChanges(settings) };
     transaction.set(getSettingsReference(firestore), updatedSettings);
     return updatedSettings;
+  });
+}
+
+type SectionEdit = {
+  section: SettingsSection;
+  /** The section's revision when the edit started. */
+  revision: number;
+  changes: Partial<ShopSettings>;
+  /** Throws to refuse the settings that would result. */
+  validateSettings?(settings: ShopSettings): void;
+};
+
+export function updateSection(
+  firestore: Firestore,
+  { section, revision, changes, validateSettings }: SectionEdit,
+): Promise<ShopSettings> {
+  return updateSettings(firestore, (settings) => {
+    if (isAlreadyApplied(settings, changes)) return {};
+    requireCurrentRevision(revision, settings.revisions[section], "page");
+    validateSettings?.({ ...settings, ...changes });
+    return { ...changes, revisions: { ...settings.revisions, [section]: revision + 1 } };
   });
 }

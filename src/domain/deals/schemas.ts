@@ -20,6 +20,10 @@ export const dealSchema = z.object({
 });
 export type Deal = z.infer<typeof dealSchema>;
 
+/** One `deals` document. `revision` is incremented by each edit, but not by a change of `active`. */
+export const storedDealSchema = dealSchema.extend({ revision: z.int().default(1) });
+export type StoredDeal = z.infer<typeof storedDealSchema>;
+
 /** The deals that pricing considers for one customer. */
 export const customerDealsSchema = z.object({
   deals: z.array(dealSchema),

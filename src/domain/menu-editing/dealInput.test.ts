@@ -2,7 +2,7 @@ import { buildDeal } from "../../../dev/testing/builders";
 import { convertToDeal, convertToDealInput, dealInputSchema } from "./dealInput";
 
 const TIMEZONE = "Europe/London";
-const input = convertToDealInput(buildDeal(), TIMEZONE);
+const input = convertToDealInput({ ...buildDeal(), revision: 1 }, TIMEZONE);
 
 function findErrorMessage(changes) {
   return dealInputSchema.safeParse({ ...input, ...changes }).error?.issues[0].message;

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { optionalDealCodeSchema } from "../basket";
-import { dealSchema, type Deal } from "../deals";
+import { dealSchema, type StoredDeal } from "../deals";
 import { calendarDateSchema, pricePenceSchema } from "../fields";
 import { addDays, addMinutes, getShopDate, resolveWallTime } from "../schedule";
 
@@ -11,6 +11,7 @@ const dealDateSchema = calendarDateSchema.startsWith("20", "Choose a year from 2
 const commonFieldsSchema = dealSchema
   .pick({ id: true, title: true, minSubtotalPence: true, fulfilment: true, onePerCustomer: true })
   .extend({
+    revision: z.int(),
     /** Empty for a deal that applies automatically. */
     code: optionalDealCodeSchema,
     /** Both dates are inclusive, and in the shop's time zone. */
@@ -40,7 +41,7 @@ export type DealInput = z.infer<typeof dealInputSchema>;
 export function convertToDeal(
   { code, firstDate, lastDate, ...fields }: DealInput,
   timezone: string,
-): Omit<Deal, "active"> {
+): Omit<StoredDeal, "active"> {
   return {
     ...fields,
     code: code === "" ? null : code,
@@ -50,10 +51,11 @@ export function convertToDeal(
   };
 }
 
-export function convertToDealInput(deal: Deal, timezone: string): DealInput {
-  const { id, title, type, value, minSubtotalPence, fulfilment, onePerCustomer } = deal;
+export function convertToDealInput(deal: StoredDeal, timezone: string): DealInput {
+  const { id, revision, title, type, value, minSubtotalPence, fulfilment, onePerCustomer } = deal;
   const fields = {
     id,
+    revision,
     title,
     minSubtotalPence,
     fulfilment,

@@ -5,7 +5,8 @@ import {
   buildOptionGroup,
   buildPlatter,
 } from "../../../dev/testing/builders";
-import { describeMenuItemChanges, mergeMenuItemInputs } from "./menuItemChanges";
+import { describeChanges, mergeEdits } from "../revisions";
+import { MENU_ITEM_MERGE_RULES } from "./menuItemChanges";
 import { convertToMenuItemInput, duplicateMenuItem, menuItemInputSchema } from "./menuItemInput";
 
 const input = convertToMenuItemInput(buildMenuItem());
@@ -63,21 +64,27 @@ test("gives the options of a duplicate new ids", () => {
 });
 
 test("describes a change from no allergens to undeclared allergens", () => {
-  expect(describeMenuItemChanges(input, { ...input, allergens: null })).toEqual([
+  expect(describeChanges(MENU_ITEM_MERGE_RULES, input, { ...input, allergens: null })).toEqual([
     "Allergens: not declared",
   ]);
 });
 
-describe("mergeMenuItemInputs", () => {
+describe("a merge of two edits", () => {
   const remote = { ...input, revision: 2, allergens: ["peanuts"], pricePence: 900 };
 
-  test("keeps the remote revision and the fields that only the remote edit changed", () => {
-    const merged = mergeMenuItemInputs(input, { ...input, name: "Udon" }, remote);
+  function mergeLocalChanges(changes) {
+    return mergeEdits(MENU_ITEM_MERGE_RULES, {
+      base: input,
+      local: { ...input, ...changes },
+      remote,
+    });
+  }
 
-    expect(merged).toEqual({ ...remote, name: "Udon" });
+  test("keeps the remote revision and the fields that only the remote edit changed", () => {
+    expect(mergeLocalChanges({ name: "Udon" })).toEqual({ ...remote, name: "Udon" });
   });
 
   test("prefers the local value of a field that both edits changed", () => {
-    expect(mergeMenuItemInputs(input, { ...input, pricePence: 950 }, remote).pricePence).toBe(950);
+    expect(mergeLocalChanges({ pricePence: 950 }).pricePence).toBe(950);
   });
 });

@@ -3,10 +3,8 @@ import { ALLERGENS, type Allergen } from "../allergens";
 import { idSchema, pricePenceSchema } from "../fields";
 import { LIMITS } from "../limits";
 import { MENU_TAGS, menuItemSchema, optionGroupSchema, optionSchema, type MenuItem } from "../menu";
+import { UNSAVED_REVISION } from "../revisions";
 import { findPlatterGroup } from "./platters";
-
-/** The `revision` of a menu item that has not been saved yet. */
-export const UNSAVED_REVISION = 0;
 
 const optionGroupInputSchema = optionGroupSchema
   .extend({

@@ -1,13 +1,8 @@
 import { ApiError, throwIfRefused } from "../api/errors";
 import { listOptions, type Category, type MenuItem, type Option, type OptionGroup } from "../menu";
+import { isAlreadyApplied, requireCurrentRevision } from "../revisions";
 import { updateCategory } from "./categoryEdits";
-import { listChangedFields } from "./menuItemChanges";
-import {
-  convertToMenuItemInput,
-  UNSAVED_REVISION,
-  type MenuItemInput,
-  type PlatterInput,
-} from "./menuItemInput";
+import { convertToMenuItemInput, type MenuItemInput, type PlatterInput } from "./menuItemInput";
 import { findMenuLimitRefusal } from "./menuLimits";
 import { findMenuItem, getNextSortOrder, hasNameConflict, updateMenuItems } from "./menuStructure";
 import { formatPlatterNames, listDependentPlatters } from "./platters";
@@ -93,25 +88,17 @@ function insertMenuItem(categories: Category[], menuItem: MenuItem): Category[] 
   });
 }
 
-function hasSameContent(first: MenuItem, second: MenuItem): boolean {
-  return (
-    listChangedFields(convertToMenuItemInput(first), convertToMenuItemInput(second)).length === 0
-  );
-}
-
 /** Adds, edits or moves a menu item. `input.revision` is the revision that the edit started from. */
 export function upsertMenuItem(categories: Category[], input: MenuItemInput): Category[] {
   const storedItem = findMenuItem(categories, input.id);
   const menuItem = createMenuItem(categories, input, storedItem);
-  // A retry of a save that took effect has a stale revision, but is not a conflict.
-  if (storedItem && hasSameContent(storedItem, menuItem)) return categories;
-
-  if (input.revision !== (storedItem?.revision ?? UNSAVED_REVISION)) {
-    throw new ApiError(
-      "edit_conflict",
-      `This dish was ${storedItem ? "changed" : "deleted"} while you were editing it.`,
-    );
+  if (
+    storedItem &&
+    isAlreadyApplied(convertToMenuItemInput(storedItem), convertToMenuItemInput(menuItem))
+  ) {
+    return categories;
   }
+  requireCurrentRevision(input.revision, storedItem?.revision, "dish");
   const nextCategories = insertMenuItem(categories, menuItem);
   throwIfRefused(findMenuLimitRefusal(nextCategories));
   return nextCategories;

@@ -2,10 +2,10 @@ import type { Category, MenuItem } from "../menu";
 import {
   convertToMenuItemInput,
   createCategory,
-  describeMenuItemChanges,
   getNextSortOrder,
-  UNSAVED_REVISION,
+  MENU_ITEM_MERGE_RULES,
 } from "../menu-editing";
+import { describeChanges, UNSAVED_REVISION } from "../revisions";
 import { normaliseText } from "../text";
 import type { ImportRow } from "./schemas";
 
@@ -70,7 +70,8 @@ function importCategoryRows(
       return { row, status: "created", changes: [] };
     }
     const menuItem = applyRow(storedItem, row);
-    const changes = describeMenuItemChanges(
+    const changes = describeChanges(
+      MENU_ITEM_MERGE_RULES,
       convertToMenuItemInput(storedItem),
       convertToMenuItemInput(menuItem),
     );

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { calendarDateSchema, instantSchema, penceSchema } from "../fields";
+import { UNSAVED_REVISION } from "../revisions";
 
 export const WEEKDAYS = ["mon", "tue", "wed", "thu", "fri", "sat", "sun"] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
@@ -14,13 +15,30 @@ export type OpeningInterval = z.infer<typeof openingIntervalSchema>;
 
 export const MAX_INTERVALS_PER_DAY = 4;
 
-export const weeklyHoursSchema = z.record(
-  z.enum(WEEKDAYS),
-  z
-    .array(openingIntervalSchema)
-    .max(MAX_INTERVALS_PER_DAY, `A day can have at most ${MAX_INTERVALS_PER_DAY} sets of hours.`),
-);
+const dailyHoursSchema = z
+  .array(openingIntervalSchema)
+  .max(MAX_INTERVALS_PER_DAY, `A day can have at most ${MAX_INTERVALS_PER_DAY} sets of hours.`);
+
+export const weeklyHoursSchema = z.object({
+  mon: dailyHoursSchema,
+  tue: dailyHoursSchema,
+  wed: dailyHoursSchema,
+  thu: dailyHoursSchema,
+  fri: dailyHoursSchema,
+  sat: dailyHoursSchema,
+  sun: dailyHoursSchema,
+});
 export type WeeklyHours = z.infer<typeof weeklyHoursSchema>;
+
+const settingsSectionSchema = z.enum(["details", "hours", "delivery", "kitchen"]);
+export type SettingsSection = z.infer<typeof settingsSectionSchema>;
+
+const UNSAVED_SECTION_REVISIONS: Record<SettingsSection, number> = {
+  details: UNSAVED_REVISION,
+  hours: UNSAVED_REVISION,
+  delivery: UNSAVED_REVISION,
+  kitchen: UNSAVED_REVISION,
+};
 
 export const shopSettingsSchema = z.object({
   hours: weeklyHoursSchema,
@@ -48,6 +66,8 @@ export const shopSettingsSchema = z.object({
   /** Null means unlimited. */
   maxOrdersPerSlot: z.int().nullable(),
   autoRejectMinutes: z.int(),
+  /** One revision for each section, so that edits of different sections never conflict. */
+  revisions: z.record(settingsSectionSchema, z.int()).default(UNSAVED_SECTION_REVISIONS),
 });
 export type ShopSettings = z.infer<typeof shopSettingsSchema>;
 
@@ -73,4 +93,5 @@ export const DEFAULT_SHOP_SETTINGS: ShopSettings = {
   deliveryMinutes: 15,
   maxOrdersPerSlot: null,
   autoRejectMinutes: 30,
+  revisions: UNSAVED_SECTION_REVISIONS,
 };

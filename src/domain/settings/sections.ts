@@ -15,17 +15,18 @@ function createIntegerSchema(min: number, max: number): z.ZodInt {
   return z.int(message).min(min, message).max(max, message);
 }
 
-// Each section is saved by its own call, and no two sections share a field.
+/** Each section is saved by its own call, which refuses a stale `revision` with `edit_conflict`. */
+const sectionSchema = z.object({ revision: z.int() });
 
-export const shopDetailsSchema = z.object({
+export const shopDetailsSchema = sectionSchema.extend({
   addressLine: createTextSchema(LIMITS.nameLength).min(1, "Enter the shop's number and street."),
   postcode: postcodeSchema,
   phone: phoneNumberSchema,
 });
 
-export const openingHoursSchema = z.object({ hours: weeklyHoursSchema });
+export const openingHoursSchema = sectionSchema.extend(weeklyHoursSchema.shape);
 
-export const deliverySettingsSchema = z.object({
+export const deliverySettingsSchema = sectionSchema.extend({
   deliveryEnabled: z.boolean(),
   deliveryRadiusM: z
     .int()
@@ -36,7 +37,7 @@ export const deliverySettingsSchema = z.object({
   deliveryMinutes: createIntegerSchema(1, 120),
 });
 
-export const kitchenSettingsSchema = z.object({
+export const kitchenSettingsSchema = sectionSchema.extend({
   prepMinutes: createIntegerSchema(1, 180),
   maxOrdersPerSlot: createIntegerSchema(1, 500).nullable(),
   autoRejectMinutes: createIntegerSchema(5, 120),

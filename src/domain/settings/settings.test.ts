@@ -83,7 +83,9 @@ test("refuses more than four intervals in a day", () => {
 });
 
 test.each([0, 181, 2.5, null, NaN])("refuses prepMinutes=%s and names the range", (prepMinutes) => {
-  expect(getFirstErrorMessage(kitchenSettingsSchema, buildSettings({ prepMinutes }))).toBe(
+  const input = { ...buildSettings({ prepMinutes }), revision: 1 };
+
+  expect(getFirstErrorMessage(kitchenSettingsSchema, input)).toBe(
     "Enter a whole number from 1 to 180.",
   );
 });

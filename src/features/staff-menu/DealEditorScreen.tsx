@@ -1,5 +1,6 @@
-import type { Deal } from "@/domain/deals";
+import type { StoredDeal } from "@/domain/deals";
 import { convertToDealInput, type DealInput } from "@/domain/menu-editing";
+import { UNSAVED_REVISION } from "@/domain/revisions";
 import { addDays, getShopDate } from "@/domain/schedule";
 import { useServerClock, useShopQuery } from "@/features/shop";
 import { useApiQuery } from "@/providers";
@@ -17,6 +18,7 @@ const DEFAULT_DURATION_DAYS = 30;
 function createDefaultDealInput(today: string): DealInput {
   return {
     id: randomUUID(),
+    revision: UNSAVED_REVISION,
     title: "",
     code: "",
     type: "percent",
@@ -29,6 +31,15 @@ function createDefaultDealInput(today: string): DealInput {
   };
 }
 
+function findDealInput(
+  deals: StoredDeal[],
+  dealId: string,
+  timezone: string,
+): DealInput | undefined {
+  const deal = deals.find(({ id }) => id === dealId);
+  return deal && convertToDealInput(deal, timezone);
+}
+
 export function DealEditorScreen(): ReactNode {
   const { dealId } = useLocalSearchParams<{ dealId: string }>();
   const dealsQuery = useApiQuery("listDeals", {});
@@ -36,10 +47,9 @@ export function DealEditorScreen(): ReactNode {
   const clock = useServerClock();
   const isNew = dealId === NEW_RECORD_ID;
 
-  function getInitialInput(deals: Deal[], timezone: string): DealInput | undefined {
+  function getInitialInput(deals: StoredDeal[], timezone: string): DealInput | undefined {
     if (isNew) return createDefaultDealInput(getShopDate(clock.getNow(), timezone));
-    const deal = deals.find(({ id }) => id === dealId);
-    return deal && convertToDealInput(deal, timezone);
+    return findDealInput(deals, dealId, timezone);
   }
 
   return (
@@ -48,7 +58,13 @@ export function DealEditorScreen(): ReactNode {
         <QueryContent query={dealsQuery} errorTitle="We couldn't load the deal">
           {(deals) => (
             <InitialValues recordLabel="deal" getValues={() => getInitialInput(deals, timezone)}>
-              {(input) => <DealForm initialInput={input} isNew={isNew} />}
+              {(input) => (
+                <DealForm
+                  initialInput={input}
+                  storedInput={findDealInput(deals, input.id, timezone)}
+                  isNew={isNew}
+                />
+              )}
             </InitialValues>
           )}
         </QueryContent>

@@ -8,7 +8,7 @@ import { fillField, pressControl } from "../../../dev/testing/screenActions";
 
 const udon = buildMenuItem({ name: "Udon", allergens: ["soya"] });
 const noodles = buildCategory({ items: [udon] });
-const deal = buildDeal();
+const deal = { ...buildDeal(), revision: 1 };
 
 function renderEditor(path, options = {}) {
   return renderApp(`/staff/manage/${path}`, { role: "manager", categories: [noodles], ...options });
@@ -167,6 +167,20 @@ describe("deal editor", () => {
     await pressControl("Save deal");
 
     expect(await screen.findByText("That code is in use.")).toBeOnTheScreen();
+  });
+
+  test("a merge keeps the typed amount in pounds when the remote edit is a percentage", async () => {
+    const listStoredDeals = jest.fn(() => [{ ...deal, type: "fixed", value: 100 }]);
+    const saveDeal = jest.fn(() => ({}));
+    await renderEditor(`deal/${deal.id}`, { handlers: { listDeals: listStoredDeals, saveDeal } });
+    await fillField("Amount off", "0.50");
+    listStoredDeals.mockReturnValue([{ ...deal, revision: 2, type: "percent", value: 5 }]);
+    saveDeal.mockRejectedValueOnce(new ApiError("edit_conflict", "This deal was changed."));
+
+    await pressControl("Save deal");
+    await pressControl("Save my changes too");
+
+    expectCallWith(saveDeal, { revision: 2, type: "fixed", value: 50 });
   });
 
   test("empties the value when the type changes", async () => {

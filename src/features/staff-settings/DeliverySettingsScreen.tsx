@@ -1,4 +1,7 @@
-import { getShopCoordinates, type AreaBounds } from "@/domain/delivery";
+import type { CallInput } from "@/domain/api";
+import { formatDistance, getShopCoordinates, type AreaBounds } from "@/domain/delivery";
+import { formatPence } from "@/domain/money";
+import type { MergeRules } from "@/domain/revisions";
 import {
   deliverySettingsSchema,
   getMaxDeliveryRadiusM,
@@ -12,8 +15,21 @@ import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { View } from "react-native";
 import { DeliveryFields } from "./components/DeliveryFields";
-import { SETTINGS_FORM_OPTIONS, SettingsForm } from "./components/SettingsForm";
+import { SettingsForm } from "./components/SettingsForm";
 import { SettingsPage } from "./components/SettingsPage";
+
+const MERGE_RULES: MergeRules<CallInput<"updateDeliverySettings">> = {
+  changeFormatters: {
+    deliveryEnabled: (next) =>
+      next.deliveryEnabled ? "Delivery and collection" : "Collection only",
+    deliveryRadiusM: (next) => `Delivery within ${formatDistance(next.deliveryRadiusM)}`,
+    deliveryFeePence: (next) => `Delivery fee: ${formatPence(next.deliveryFeePence)}`,
+    freeDeliveryOverPence: ({ freeDeliveryOverPence: pence }) =>
+      pence === null ? "No free delivery" : `Free delivery from ${formatPence(pence)}`,
+    minOrderPence: (next) => `Minimum order: ${formatPence(next.minOrderPence)}`,
+    deliveryMinutes: (next) => `Delivery time: ${next.deliveryMinutes} min`,
+  },
+};
 
 type Props = { settings: ShopSettings; areaBounds: AreaBounds | null };
 
@@ -49,8 +65,9 @@ function DeliverySettingsForm({ settings, areaBounds }: Props): ReactNode {
   const shop = getShopCoordinates(settings);
   const maxRadiusM = shop && areaBounds ? getMaxDeliveryRadiusM(shop, areaBounds) : 0;
   const canDeliver = shop !== null && maxRadiusM > 0;
-  // Delivery is preselected until the manager chooses collection only.
-  const values = {
+  const storedInput = {
+    revision: settings.revisions.delivery,
+    // Delivery is preselected until the manager chooses collection only.
     deliveryEnabled: canDeliver && !settings.collectionOnlyConfirmed,
     deliveryRadiusM: Math.min(settings.deliveryRadiusM, canDeliver ? maxRadiusM : Infinity),
     deliveryFeePence: settings.deliveryFeePence,
@@ -59,9 +76,9 @@ function DeliverySettingsForm({ settings, areaBounds }: Props): ReactNode {
     deliveryMinutes: settings.deliveryMinutes,
   };
   const form = useForm({
-    ...SETTINGS_FORM_OPTIONS,
+    mode: "onTouched",
     resolver: zodResolver(deliverySettingsSchema),
-    values,
+    defaultValues: storedInput,
   });
   const { value: deliveryEnabled, onChange: setDeliveryEnabled } = useController({
     control: form.control,
@@ -70,8 +87,7 @@ function DeliverySettingsForm({ settings, areaBounds }: Props): ReactNode {
 
   function selectCollectionOnly(): void {
     // An invalid value in a hidden field would block saving with no visible error.
-    if (!deliverySettingsSchema.safeParse(form.getValues()).success)
-      form.reset(values, { keepDirtyValues: false });
+    if (!deliverySettingsSchema.safeParse(form.getValues()).success) form.reset();
     setDeliveryEnabled(false);
   }
 
@@ -79,6 +95,8 @@ function DeliverySettingsForm({ settings, areaBounds }: Props): ReactNode {
     <SettingsForm
       callName="updateDeliverySettings"
       form={form}
+      storedInput={storedInput}
+      mergeRules={MERGE_RULES}
       savedMessage="Delivery settings saved"
     >
       {!canDeliver && <DeliveryUnavailableNotice settings={settings} areaBounds={areaBounds} />}
@@ -108,7 +126,12 @@ export function DeliverySettingsScreen(): ReactNode {
   return (
     <SettingsPage title="Delivery">
       {({ settings, areaBounds }) => (
-        <DeliverySettingsForm settings={settings} areaBounds={areaBounds} />
+        // The key restarts the form when the shop is first located, which changes its defaults.
+        <DeliverySettingsForm
+          key={String(settings.shopLat === null)}
+          settings={settings}
+          areaBounds={areaBounds}
+        />
       )}
     </SettingsPage>
   );

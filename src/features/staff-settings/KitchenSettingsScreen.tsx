@@ -1,24 +1,42 @@
+import type { CallInput } from "@/domain/api";
+import type { MergeRules } from "@/domain/revisions";
 import { SLOT_INTERVAL_MINUTES } from "@/domain/schedule";
 import { kitchenSettingsSchema, type ShopSettings } from "@/domain/settings";
 import { FormNumberField } from "@/ui";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
-import { SETTINGS_FORM_OPTIONS, SettingsForm } from "./components/SettingsForm";
+import { SettingsForm } from "./components/SettingsForm";
 import { SettingsPage } from "./components/SettingsPage";
 
+const MERGE_RULES: MergeRules<CallInput<"updateKitchenSettings">> = {
+  changeFormatters: {
+    prepMinutes: (next) => `Preparation time: ${next.prepMinutes} min`,
+    maxOrdersPerSlot: (next) => `Orders per time slot: ${next.maxOrdersPerSlot ?? "no limit"}`,
+    autoRejectMinutes: (next) => `Reject unanswered orders after ${next.autoRejectMinutes} min`,
+  },
+};
+
 function KitchenSettingsForm({ settings }: { settings: ShopSettings }): ReactNode {
-  const { prepMinutes, maxOrdersPerSlot, autoRejectMinutes } = settings;
+  const { prepMinutes, maxOrdersPerSlot, autoRejectMinutes, revisions } = settings;
+  const storedInput = {
+    revision: revisions.kitchen,
+    prepMinutes,
+    maxOrdersPerSlot,
+    autoRejectMinutes,
+  };
   const form = useForm({
-    ...SETTINGS_FORM_OPTIONS,
+    mode: "onTouched",
     resolver: zodResolver(kitchenSettingsSchema),
-    values: { prepMinutes, maxOrdersPerSlot, autoRejectMinutes },
+    defaultValues: storedInput,
   });
 
   return (
     <SettingsForm
       callName="updateKitchenSettings"
       form={form}
+      storedInput={storedInput}
+      mergeRules={MERGE_RULES}
       savedMessage="Kitchen settings saved"
     >
       <FormNumberField

@@ -1,3 +1,6 @@
+import type { CallInput } from "@/domain/api";
+import type { MergeRules } from "@/domain/revisions";
+import { formatOpeningIntervals } from "@/domain/schedule";
 import {
   countOpenWeekdays,
   createDailyHours,
@@ -5,13 +8,14 @@ import {
   WEEKDAYS,
   type ShopSettings,
   type Weekday,
+  type WeeklyHours,
 } from "@/domain/settings";
 import { Divider, showToast, Text } from "@/ui";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { Fragment, type ReactNode } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { View } from "react-native";
-import { SETTINGS_FORM_OPTIONS, SettingsForm } from "./components/SettingsForm";
+import { SettingsForm } from "./components/SettingsForm";
 import { SettingsPage } from "./components/SettingsPage";
 import { WeekdayHoursEditor } from "./components/WeekdayHoursEditor";
 
@@ -25,16 +29,35 @@ const DAY_NAMES: Record<Weekday, string> = {
   sun: "Sunday",
 };
 
+function formatDayHours(hours: WeeklyHours, weekday: Weekday): string {
+  return `${DAY_NAMES[weekday]}: ${formatOpeningIntervals(hours[weekday]) || "closed"}`;
+}
+
+const MERGE_RULES: MergeRules<CallInput<"updateOpeningHours">> = {
+  changeFormatters: {
+    mon: (hours) => formatDayHours(hours, "mon"),
+    tue: (hours) => formatDayHours(hours, "tue"),
+    wed: (hours) => formatDayHours(hours, "wed"),
+    thu: (hours) => formatDayHours(hours, "thu"),
+    fri: (hours) => formatDayHours(hours, "fri"),
+    sat: (hours) => formatDayHours(hours, "sat"),
+    sun: (hours) => formatDayHours(hours, "sun"),
+  },
+};
+
 function OpeningHoursForm({ settings }: { settings: ShopSettings }): ReactNode {
+  const storedInput = { revision: settings.revisions.hours, ...settings.hours };
   const form = useForm({
-    ...SETTINGS_FORM_OPTIONS,
+    mode: "onTouched",
     resolver: zodResolver(openingHoursSchema),
-    values: { hours: settings.hours },
+    defaultValues: storedInput,
   });
-  const { value: hours, onChange: setHours } = useController({
-    control: form.control,
-    name: "hours",
-  }).field;
+  const hours = useWatch({ control: form.control }) as WeeklyHours;
+
+  function setHours(nextHours: WeeklyHours): void {
+    for (const weekday of WEEKDAYS)
+      form.setValue(weekday, nextHours[weekday], { shouldDirty: true });
+  }
 
   function copyToAllDays(weekday: Weekday): void {
     setHours(createDailyHours(hours[weekday]));
@@ -45,7 +68,13 @@ function OpeningHoursForm({ settings }: { settings: ShopSettings }): ReactNode {
   }
 
   return (
-    <SettingsForm callName="updateOpeningHours" form={form} savedMessage="Opening hours saved">
+    <SettingsForm
+      callName="updateOpeningHours"
+      form={form}
+      storedInput={storedInput}
+      mergeRules={MERGE_RULES}
+      savedMessage="Opening hours saved"
+    >
       <Text color="muted">
         {countOpenWeekdays(hours) === 0
           ? "Customers can't order until you have hours. Switch on one day, then copy it to the rest."

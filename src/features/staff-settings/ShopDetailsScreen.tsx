@@ -1,24 +1,42 @@
 import { formatPhoneNumber } from "@/domain/accounts";
+import type { CallInput } from "@/domain/api";
+import type { MergeRules } from "@/domain/revisions";
 import { shopDetailsSchema, type ShopSettings } from "@/domain/settings";
 import { FormTextField, Text } from "@/ui";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
-import { SETTINGS_FORM_OPTIONS, SettingsForm } from "./components/SettingsForm";
+import { SettingsForm } from "./components/SettingsForm";
 import { SettingsPage } from "./components/SettingsPage";
 
+const MERGE_RULES: MergeRules<CallInput<"updateShopDetails">> = {
+  changeFormatters: {
+    addressLine: ({ addressLine }) => `Number and street: ${addressLine}`,
+    postcode: ({ postcode }) => `Postcode: ${postcode}`,
+    phone: ({ phone }) => `Phone number: ${phone}`,
+  },
+};
+
 function ShopDetailsForm({ settings }: { settings: ShopSettings }): ReactNode {
-  const { addressLine, postcode, phone } = settings;
+  const { addressLine, postcode, phone, revisions } = settings;
+  const storedInput = {
+    revision: revisions.details,
+    addressLine,
+    postcode,
+    phone: formatPhoneNumber(phone),
+  };
   const form = useForm({
-    ...SETTINGS_FORM_OPTIONS,
+    mode: "onTouched",
     resolver: zodResolver(shopDetailsSchema),
-    values: { addressLine, postcode, phone: formatPhoneNumber(phone) },
+    defaultValues: storedInput,
   });
 
   return (
     <SettingsForm
       callName="updateShopDetails"
       form={form}
+      storedInput={storedInput}
+      mergeRules={MERGE_RULES}
       savedMessage="Shop details saved"
       fieldNamesByErrorCode={{ postcode_not_found: "postcode", limit_exceeded: "postcode" }}
     >

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { dealCodeSchema } from "../../basket";
-import { customerDealsSchema, dealSchema } from "../../deals";
+import { customerDealsSchema, dealSchema, storedDealSchema } from "../../deals";
 import { dealInputSchema } from "../../menu-editing";
 import { emptySchema, type CallDefinitions } from "../callDefinition";
 
@@ -12,7 +12,8 @@ export const dealCalls = {
     output: customerDealsSchema,
   },
   /** Returns every deal, the one that ends last first. */
-  listDeals: { role: "manager", input: emptySchema, output: z.array(dealSchema) },
+  listDeals: { role: "manager", input: emptySchema, output: z.array(storedDealSchema) },
+  /** Adds or edits a deal. A stale `revision` is refused with `edit_conflict`. */
   saveDeal: { role: "manager", input: dealInputSchema, output: emptySchema },
   setDealActive: {
     role: "manager",

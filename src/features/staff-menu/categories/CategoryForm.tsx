@@ -45,7 +45,7 @@ export function CategoryForm({ initialInput, isNew, categories }: Props): ReactN
       control={control}
       saveLabel="Save category"
       isSaving={saveMutation.isPending}
-      saveError={saveMutation.error}
+      saveError={hasErrorCode(saveMutation.error, "already_exists") ? null : saveMutation.error}
       isFinished={saveMutation.isSuccess || isDeleted}
       onSave={submitForm}
     >

@@ -1,4 +1,3 @@
-import { hasErrorCode } from "@/domain/api";
 import { Button, ErrorNotice, FieldError, ScreenBody, UnsavedChangesGuard } from "@/ui";
 import type { ReactNode } from "react";
 import { useFormState, type Control, type FieldValues } from "react-hook-form";
@@ -26,12 +25,10 @@ export function EditorBody<Values extends FieldValues>({
   children,
 }: Props<Values>): ReactNode {
   const { isDirty, errors } = useFormState({ control });
-  // The editor shows these two itself: beside a field, and in a sheet.
-  const footerError = hasErrorCode(saveError, "already_exists", "edit_conflict") ? null : saveError;
 
   const footer = (
     <>
-      <ErrorNotice error={footerError} />
+      <ErrorNotice error={saveError} />
       {Object.keys(errors).length > 0 && (
         <FieldError message="Check the marked fields before you save." />
       )}

@@ -1,33 +1,34 @@
-import { hasErrorCode } from "@/domain/api";
 import { dealInputSchema, type DealInput } from "@/domain/menu-editing";
-import { useApiMutation } from "@/providers";
-import { FormTextField, ListCard, Section, showToast, Text } from "@/ui";
+import { ConflictSheet, useRevisionedSave } from "@/features/edit-conflicts";
+import { FormTextField, ListCard, Section, Text } from "@/ui";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { DeleteButton } from "../components/DeleteButton";
 import { EditorBody } from "../components/EditorBody";
 import { DEAL_CALL_NAMES } from "./dealCalls";
+import { DEAL_MERGE_RULES } from "./dealChanges";
 import { DealDateRow } from "./DealDateRow";
 import { DealSavingFields } from "./DealSavingFields";
 
-type Props = { initialInput: DealInput; isNew: boolean };
+type Props = { initialInput: DealInput; storedInput: DealInput | undefined; isNew: boolean };
 
-export function DealForm({ initialInput, isNew }: Props): ReactNode {
+export function DealForm({ initialInput, storedInput, isNew }: Props): ReactNode {
   const [isDeleted, setIsDeleted] = useState(false);
   const form = useForm<DealInput>({
     resolver: zodResolver(dealInputSchema),
     defaultValues: initialInput,
   });
   const { control } = form;
-  const { mutate, isPending, isSuccess, error } = useApiMutation("saveDeal", {
+  const save = useRevisionedSave({
+    callName: "saveDeal",
+    form,
+    storedInput,
     invalidates: DEAL_CALL_NAMES,
-    onSuccess: () => showToast("Deal saved"),
-    onError(saveError) {
-      if (hasErrorCode(saveError, "already_exists")) {
-        form.setError("code", { message: saveError.message }, { shouldFocus: true });
-      }
-    },
+    mergeRules: DEAL_MERGE_RULES,
+    recordLabel: "deal",
+    fieldNamesByErrorCode: { already_exists: "code" },
+    getSavedMessage: () => "Deal saved",
   });
 
   /** Empties the value, because its unit depends on the type: 10% must not become 10p. */
@@ -42,10 +43,10 @@ export function DealForm({ initialInput, isNew }: Props): ReactNode {
     <EditorBody
       control={control}
       saveLabel="Save deal"
-      isSaving={isPending}
-      saveError={error}
-      isFinished={isSuccess || isDeleted}
-      onSave={form.handleSubmit((input) => mutate(input))}
+      isSaving={save.isSaving}
+      saveError={save.error}
+      isFinished={save.isFinished || isDeleted}
+      onSave={save.submitForm}
     >
       <FormTextField
         control={control}
@@ -81,6 +82,7 @@ export function DealForm({ initialInput, isNew }: Props): ReactNode {
           onDeleted={() => setIsDeleted(true)}
         />
       )}
+      {save.conflict && <ConflictSheet {...save.conflict} />}
     </EditorBody>
   );
 }

@@ -1,7 +1,6 @@
-import { findDealValidityError, type Deal } from "@/domain/deals";
+import { findDealValidityError, type StoredDeal } from "@/domain/deals";
 import { convertToDealInput } from "@/domain/menu-editing";
 import { formatPenceCompact } from "@/domain/money";
-import { formatCalendarDate } from "@/domain/schedule";
 import { useShopSettings } from "@/features/shop";
 import { Badge, Card, Text, Toggle, type Tone } from "@/ui";
 import Tag from "lucide-react-native/icons/tag";
@@ -10,15 +9,11 @@ import { Pressable, View } from "react-native";
 import { useToggleMutation } from "../hooks/useToggleMutation";
 import { openDealEditor } from "../navigation";
 import { DEAL_CALL_NAMES } from "./dealCalls";
+import { formatDealDate, formatDealSaving } from "./dealChanges";
 
-function describeDealTerms(deal: Deal): string {
-  const savingsByType = {
-    percent: `${deal.value}% off`,
-    fixed: `${formatPenceCompact(deal.value)} off`,
-    freeDelivery: "Free delivery",
-  };
+function describeDealTerms(deal: StoredDeal): string {
   const terms = [
-    savingsByType[deal.type],
+    formatDealSaving(deal),
     deal.minSubtotalPence > 0 && `${formatPenceCompact(deal.minSubtotalPence)} minimum`,
     deal.type !== "freeDelivery" && deal.fulfilment !== "any" && `${deal.fulfilment} only`,
     deal.onePerCustomer && "once each",
@@ -26,22 +21,25 @@ function describeDealTerms(deal: Deal): string {
   return terms.filter(Boolean).join(" · ");
 }
 
-function getDealStatus(deal: Deal, now: Date, timezone: string): { label: string; tone: Tone } {
+function getDealStatus(
+  deal: StoredDeal,
+  now: Date,
+  timezone: string,
+): { label: string; tone: Tone } {
   const { firstDate, lastDate } = convertToDealInput(deal, timezone);
-  const formatDate = (date: string): string => formatCalendarDate(date, "D MMM YYYY");
   switch (findDealValidityError(deal, now)?.errorCode) {
     case "inactive":
       return { label: "Switched off", tone: "neutral" };
     case "not_started":
-      return { label: `Starts ${formatDate(firstDate)}`, tone: "info" };
+      return { label: `Starts ${formatDealDate(firstDate)}`, tone: "info" };
     case "expired":
-      return { label: `Ended ${formatDate(lastDate)}`, tone: "warning" };
+      return { label: `Ended ${formatDealDate(lastDate)}`, tone: "warning" };
     default:
-      return { label: `Until ${formatDate(lastDate)}`, tone: "success" };
+      return { label: `Until ${formatDealDate(lastDate)}`, tone: "success" };
   }
 }
 
-export function DealRow({ deal, now }: { deal: Deal; now: Date }): ReactNode {
+export function DealRow({ deal, now }: { deal: StoredDeal; now: Date }): ReactNode {
   const { timezone } = useShopSettings();
   const { mutate, isPending, variables } = useToggleMutation("setDealActive", {
     targetId: deal.id,

@@ -1,19 +1,25 @@
 import type { Category } from "@/domain/menu";
-import { menuItemInputSchema, type MenuItemInput } from "@/domain/menu-editing";
+import {
+  convertToMenuItemInput,
+  findMenuItem,
+  MENU_ITEM_MERGE_RULES,
+  menuItemInputSchema,
+  type MenuItemInput,
+} from "@/domain/menu-editing";
+import { ConflictSheet, useRevisionedSave } from "@/features/edit-conflicts";
 import { FormNumberField, FormTextField } from "@/ui";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
 import { EditorBody } from "../components/EditorBody";
+import { MENU_CALL_NAMES } from "../hooks/useStaffMenu";
 import { AllergenFields } from "./AllergenFields";
 import { CategoryField } from "./CategoryField";
-import { ConflictSheet } from "./ConflictSheet";
 import { OptionGroupsField } from "./OptionGroupsField";
 import { PhotoField } from "./PhotoField";
 import { PlatterFields } from "./PlatterFields";
 import { TagsField } from "./TagsField";
-import { useMenuItemSave } from "./useMenuItemSave";
 import { usePhotoUpload } from "./usePhotoUpload";
 
 type Props = { initialInput: MenuItemInput; categories: Category[] };
@@ -24,7 +30,17 @@ export function MenuItemForm({ initialInput, categories }: Props): ReactNode {
     defaultValues: initialInput,
   });
   const { control } = form;
-  const save = useMenuItemSave(form, initialInput, categories);
+  const storedItem = findMenuItem(categories, initialInput.id);
+  const save = useRevisionedSave({
+    callName: "saveMenuItem",
+    form,
+    storedInput: storedItem && convertToMenuItemInput(storedItem),
+    invalidates: MENU_CALL_NAMES,
+    mergeRules: MENU_ITEM_MERGE_RULES,
+    recordLabel: "dish",
+    fieldNamesByErrorCode: { already_exists: "name" },
+    getSavedMessage: () => `${form.getValues("name").trim()} saved`,
+  });
   const photoUpload = usePhotoUpload();
   const isPlatter = initialInput.platter !== null;
   const saveLabel = isPlatter ? "Save platter" : "Save dish";

@@ -1,9 +1,5 @@
-import {
-  UNSAVED_REVISION,
-  type MenuItemInput,
-  type OptionGroupInput,
-  type PlatterInput,
-} from "@/domain/menu-editing";
+import type { MenuItemInput, OptionGroupInput, PlatterInput } from "@/domain/menu-editing";
+import { UNSAVED_REVISION } from "@/domain/revisions";
 import { randomUUID } from "expo-crypto";
 
 const DEFAULT_PLATTER_SLOT_COUNT = 3;

@@ -1,85 +1,46 @@
-import { ApiError, type CallInput, type ErrorCode } from "@/domain/api";
-import { useApiMutation } from "@/providers";
-import {
-  Button,
-  ConnectivityBanner,
-  ErrorNotice,
-  ScreenBody,
-  showToast,
-  UnsavedChangesGuard,
-} from "@/ui";
+import type { CallInput, CallName } from "@/domain/api";
+import type { Revisioned } from "@/domain/revisions";
+import { ConflictSheet, useRevisionedSave, type SaveOptions } from "@/features/edit-conflicts";
+import { Button, ConnectivityBanner, ErrorNotice, ScreenBody, UnsavedChangesGuard } from "@/ui";
 import type { ReactNode } from "react";
-import {
-  useFormState,
-  type FieldPath,
-  type FieldValues,
-  type UseFormReturn,
-} from "react-hook-form";
+import { useFormState } from "react-hook-form";
 import { SETTINGS_HREF } from "./SettingsPage";
 
-/** With these options, a field follows the server's value until it is edited. */
-export const SETTINGS_FORM_OPTIONS = {
-  mode: "onTouched",
-  resetOptions: { keepDirtyValues: true },
-} as const;
-
-type SectionCallName =
-  "updateShopDetails" | "updateOpeningHours" | "updateDeliverySettings" | "updateKitchenSettings";
-
-type Props<Name extends SectionCallName, Values extends FieldValues> = {
-  callName: Name;
-  form: UseFormReturn<Values, unknown, CallInput<Name>>;
-  savedMessage: string;
-  /** The refusals to show beside a field instead of above the button. */
-  fieldNamesByErrorCode?: Partial<Record<ErrorCode, FieldPath<Values>>>;
-  children: ReactNode;
-};
+type Props<Name extends CallName, Input extends CallInput<Name> & Revisioned> = Omit<
+  SaveOptions<Name, Input>,
+  "invalidates" | "recordLabel" | "getSavedMessage"
+> & { savedMessage: string; children: ReactNode };
 
 /** Saves `form` through `callName`, then closes the screen. */
-export function SettingsForm<Name extends SectionCallName, Values extends FieldValues>({
-  callName,
-  form,
+export function SettingsForm<Name extends CallName, Input extends CallInput<Name> & Revisioned>({
   savedMessage,
-  fieldNamesByErrorCode = {},
   children,
-}: Props<Name, Values>): ReactNode {
-  const { isDirty } = useFormState({ control: form.control });
-  const { mutate, isPending, isSuccess, error } = useApiMutation(callName, {
+  ...saveOptions
+}: Props<Name, Input>): ReactNode {
+  const { isDirty } = useFormState({ control: saveOptions.form.control });
+  const save = useRevisionedSave({
+    ...saveOptions,
     invalidates: ["getSettings"],
+    recordLabel: "page",
+    getSavedMessage: () => savedMessage,
   });
 
-  function findRefusedField(failure: Error | null): FieldPath<Values> | undefined {
-    return failure instanceof ApiError ? fieldNamesByErrorCode[failure.errorCode] : undefined;
-  }
-
-  function saveValues(values: CallInput<Name>): void {
-    mutate(values, {
-      onSuccess: () => showToast(savedMessage),
-      onError(failure) {
-        const fieldName = findRefusedField(failure);
-        if (fieldName) {
-          form.setError(fieldName, { message: failure.message }, { shouldFocus: true });
-        }
-      },
-    });
-  }
-
+  const footer = (
+    <>
+      <ErrorNotice error={save.error} />
+      <Button label="Save" isLoading={save.isSaving} onPress={save.submitForm} />
+    </>
+  );
   return (
     <>
-      <ScreenBody
-        footer={
-          <>
-            {!findRefusedField(error) && <ErrorNotice error={error} />}
-            <Button label="Save" isLoading={isPending} onPress={form.handleSubmit(saveValues)} />
-          </>
-        }
-      >
+      <ScreenBody footer={footer}>
         <ConnectivityBanner message="You can save once you're connected." />
         {children}
       </ScreenBody>
+      {save.conflict && <ConflictSheet {...save.conflict} />}
       <UnsavedChangesGuard
         hasChanges={isDirty}
-        isFinished={isSuccess}
+        isFinished={save.isFinished}
         fallbackHref={SETTINGS_HREF}
       />
     </>

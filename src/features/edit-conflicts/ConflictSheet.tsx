@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 export type EditConflict = {
-  /** What the other edit changed, or null when the item was deleted. */
+  recordLabel: string;
+  /** What the other edit changed, or null when the record was deleted. */
   remoteChanges: string[] | null;
   onSave(): void;
   onDiscard(): void;
@@ -11,6 +12,7 @@ export type EditConflict = {
 };
 
 export function ConflictSheet({
+  recordLabel,
   remoteChanges,
   onSave,
   onDiscard,
@@ -18,7 +20,7 @@ export function ConflictSheet({
 }: EditConflict): ReactNode {
   return (
     <Sheet
-      title={remoteChanges ? "This dish has changed" : "This dish was deleted"}
+      title={`This ${recordLabel} ${remoteChanges ? "has changed" : "was deleted"}`}
       onClose={onClose}
     >
       <Text color="muted">

@@ -1,0 +1,2 @@
+export { ConflictSheet } from "./ConflictSheet";
+export { useRevisionedSave, type SaveOptions } from "./useRevisionedSave";
