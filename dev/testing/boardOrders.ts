@@ -1,5 +1,6 @@
 import { sumBy } from "@/domain/collections";
 import { STATUS_SEQUENCES, type Order, type OrderLine, type OrderStatus } from "@/domain/orders";
+import { calculateLineTotalPence } from "@/domain/pricing";
 import { addMinutes } from "@/domain/schedule";
 import { randomUUID } from "node:crypto";
 import { DEMO_SHOP_LOCATION } from "../demo-town/shopLocation";
@@ -38,7 +39,7 @@ export function buildOrderInStatus(status: OrderStatus, overrides: Partial<Order
   const statuses: OrderStatus[] = sequence.includes(status)
     ? sequence.slice(0, sequence.indexOf(status) + 1)
     : ["placed", status];
-  const subtotalPence = sumBy(lines, (line) => line.unitPricePence * line.quantity);
+  const subtotalPence = sumBy(lines, calculateLineTotalPence);
   return buildOrder({
     status,
     statusHistory: statuses.map((historyStatus, index) => ({

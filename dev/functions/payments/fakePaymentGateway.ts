@@ -96,8 +96,9 @@ export function createFakePaymentGateway(
 
     capturePayment: (request) =>
       updateEntryOnce(request, (entry) => {
-        if (entry.state !== "authorised" || entry.refusesCapture)
+        if (entry.state !== "authorised" || entry.refusesCapture) {
           throw createRefusal("Capture", entry);
+        }
         return { state: "captured" };
       }),
 
@@ -109,8 +110,9 @@ export function createFakePaymentGateway(
 
     refundPayment: ({ refundId, amountPence, ...request }) =>
       updateEntryOnce(request, (entry) => {
-        if (amountPence <= 0 || amountPence > getBalancePence(entry))
+        if (amountPence <= 0 || amountPence > getBalancePence(entry)) {
           throw createRefusal("Refund", entry);
+        }
         return { refunds: [...entry.refunds, { refundId, amountPence }] };
       }),
 

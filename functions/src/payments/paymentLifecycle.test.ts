@@ -25,7 +25,7 @@ describe("authorisation", () => {
     },
   );
 
-  test("does not take the app's word that an order is paid", async () => {
+  test("leaves the order pending when confirmPayment precedes the authorisation", async () => {
     const order = await scenario.placeUnpaidOrder();
 
     expect(await customer.api.call("confirmPayment", { orderId: order.id })).toMatchObject({

@@ -9,6 +9,7 @@ import {
   type Order,
   type OrderLine,
 } from "../orders";
+import { formatLineTitle } from "../receipts";
 import { formatCalendarDate, formatShopTime, getShopDate } from "../schedule";
 import { describeAllergyWarning, describeLineAllergens } from "./lineAllergens";
 
@@ -32,7 +33,7 @@ function renderParagraph(text: string | null, className = ""): string {
   return text ? `<p class="${className}">${escapeHtml(text)}</p>` : "";
 }
 
-/** Paper outlives "today", so times carry their date. */
+/** Includes the date, because a ticket can be read on a later day. */
 function formatDateTime(instant: string, timezone: string): string {
   return `${formatShopTime(instant, timezone)}, ${formatCalendarDate(getShopDate(instant, timezone))}`;
 }
@@ -51,7 +52,7 @@ function renderHeader(order: Order, timezone: string): string[] {
 
 function renderLine(line: OrderLine, order: Order): string[] {
   return [
-    renderParagraph(`${line.quantity} × ${line.nameSnapshot}`, "heading"),
+    renderParagraph(formatLineTitle(line), "heading"),
     ...listKitchenOptionLabels(line).map((label) => renderParagraph(label, "option")),
     renderParagraph(line.note && `Note: ${line.note}`, "note"),
     renderParagraph(describeLineAllergens(line), "allergens"),

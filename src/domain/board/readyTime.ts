@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { getTravelMinutes, type Order } from "../orders";
+import { getSlotReadyAt, type Order } from "../orders";
 import { addMinutes } from "../schedule";
 
 const MAX_OFFSET_MINUTES = 240;
@@ -16,9 +16,8 @@ export type ReadyTimeFormValues = z.infer<typeof readyTimeFormSchema>;
 
 /** True for a scheduled order that can still be ready in time for its slot. */
 export function canMeetSlot(order: Order, now: Date): boolean {
-  return (
-    order.scheduledFor !== null && addMinutes(order.scheduledFor, -getTravelMinutes(order)) > now
-  );
+  const slotReadyAt = getSlotReadyAt(order);
+  return slotReadyAt !== null && slotReadyAt > now;
 }
 
 /** Adds `offsetMinutes` to `baseTime`, or to `now` when `baseTime` is null or has passed. */

@@ -1,10 +1,6 @@
-import { randomUUID } from "node:crypto";
+import { buildOptionsSnapshot } from "../../../dev/testing/boardOrders";
 import { buildOrderLine } from "../../../dev/testing/builders";
 import { listKitchenOptionLabels, listOptionLabels } from "./lineOptions";
-
-function buildOptionsSnapshot(...names: string[]) {
-  return names.map((name) => ({ optionId: randomUUID(), name, priceDeltaPence: 0 }));
-}
 
 const platterLine = buildOrderLine({
   isPlatter: true,

@@ -19,18 +19,24 @@ export function getEta(order: Order): Date | null {
   return order.readyAt === null ? null : addMinutes(order.readyAt, getTravelMinutes(order));
 }
 
+/** Returns the latest `readyAt` that meets the order's slot, or null for an ASAP order. */
+export function getSlotReadyAt(order: Order): Date | null {
+  return order.scheduledFor === null
+    ? null
+    : addMinutes(order.scheduledFor, -getTravelMinutes(order));
+}
+
 /** Returns the `readyAt` that meets the order's slot or, failing that, the usual preparation time. */
 export function suggestReadyAt(order: Order, now: Date): Date {
-  const slotReadyAt =
-    order.scheduledFor && addMinutes(order.scheduledFor, -getTravelMinutes(order));
+  const slotReadyAt = getSlotReadyAt(order);
   return slotReadyAt && slotReadyAt > now ? slotReadyAt : addMinutes(now, order.prepMinutes);
 }
 
 /** Returns when the kitchen must start a scheduled order, or null for an ASAP order. */
 export function getCookingDueAt(order: Order): Date | null {
-  if (order.scheduledFor === null) return null;
-  const readyAt = order.readyAt ?? addMinutes(order.scheduledFor, -getTravelMinutes(order));
-  return addMinutes(readyAt, -order.prepMinutes);
+  const slotReadyAt = getSlotReadyAt(order);
+  if (slotReadyAt === null) return null;
+  return addMinutes(order.readyAt ?? slotReadyAt, -order.prepMinutes);
 }
 
 /** Returns when an order that has not been paid expires. */

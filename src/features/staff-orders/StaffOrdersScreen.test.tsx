@@ -101,7 +101,7 @@ test("keeps a collected order when marking it paid fails", async () => {
   expect(await screen.findByText("Mark cash paid")).toBeOnTheScreen();
 });
 
-test("holds back cooking while a capture is outstanding", async () => {
+test("offers no next step while a capture is outstanding", async () => {
   await renderBoard([buildOrderInStatus("accepted", buildCardFields("authorised"))]);
 
   await pressControl("Accepted 1", "radio");
@@ -172,7 +172,7 @@ describe("history", () => {
     expect(await screen.findByText("Lee")).toBeOnTheScreen();
   });
 
-  test("tells a no-show from other cancellations", async () => {
+  test("distinguishes a no-show from other cancellations", async () => {
     const orders = [buildOrderInStatus("cancelled", { terminationCause: "no_show" })];
 
     await renderHistory(() => ({ orders, nextBeforeNumber: null }));
