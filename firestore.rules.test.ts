@@ -6,7 +6,6 @@ import { readFileSync } from "node:fs";
 import { LOOPBACK_HOST, PORTS } from "./dev/environment";
 import { buildOrder, buildProfile } from "./dev/testing/builders";
 
-const PERMISSION_DENIED = { code: "permission-denied" };
 const PROFILE_PATH = "profiles/owner";
 const ORDER_PATH = "orders/order-1";
 const address = {
@@ -26,8 +25,10 @@ let environment;
 function getReference(clientName, path) {
   const contextFactories = {
     owner: () => environment.authenticatedContext("owner"),
-    stranger: () => environment.authenticatedContext("stranger"),
+    "second customer": () => environment.authenticatedContext("second-customer"),
     manager: () => environment.authenticatedContext("manager", { role: "manager" }),
+    "password session": () =>
+      environment.authenticatedContext("owner", { firebase: { sign_in_provider: "password" } }),
     "signed-out client": () => environment.unauthenticatedContext(),
   };
   return doc(contextFactories[clientName]().firestore(), path);
@@ -37,6 +38,10 @@ function writeAsServer(path, data) {
   return environment.withSecurityRulesDisabled((context) =>
     setDoc(doc(context.firestore(), path), data, { merge: true }),
   );
+}
+
+function expectDenied(request) {
+  return expect(request).rejects.toMatchObject({ code: "permission-denied" });
 }
 
 beforeAll(async () => {
@@ -82,23 +87,17 @@ describe("the owner", () => {
     { phone: "call me" },
     { allergies: ["kryptonite"] },
   ])("cannot write %j to their profile", async (changes) => {
-    await expect(updateDoc(getReference("owner", PROFILE_PATH), changes)).rejects.toMatchObject(
-      PERMISSION_DENIED,
-    );
+    await expectDenied(updateDoc(getReference("owner", PROFILE_PATH), changes));
   });
 
   test("cannot delete their profile", async () => {
-    await expect(deleteDoc(getReference("owner", PROFILE_PATH))).rejects.toMatchObject(
-      PERMISSION_DENIED,
-    );
+    await expectDenied(deleteDoc(getReference("owner", PROFILE_PATH)));
   });
 
   test("cannot create their profile", async () => {
     await environment.clearFirestore();
 
-    await expect(
-      setDoc(getReference("owner", PROFILE_PATH), buildProfile({ id: "owner" })),
-    ).rejects.toMatchObject(PERMISSION_DENIED);
+    await expectDenied(setDoc(getReference("owner", PROFILE_PATH), buildProfile({ id: "owner" })));
   });
 
   test("saves an address", async () => {
@@ -119,32 +118,26 @@ describe("the owner", () => {
   });
 
   test.each([
-    { userId: "stranger" },
+    { userId: "second-customer" },
     { lat: "north" },
     { lng: 500 },
     { postcode: "nowhere" },
     { line1: " " },
     { isInZone: true },
   ])("cannot save an address with %j", async (changes) => {
-    await expect(
-      setDoc(getReference("owner", ADDRESS_PATH), { ...address, ...changes }),
-    ).rejects.toMatchObject(PERMISSION_DENIED);
+    await expectDenied(setDoc(getReference("owner", ADDRESS_PATH), { ...address, ...changes }));
   });
 
   test("cannot save an address once deletion has started", async () => {
     await writeAsServer(PROFILE_PATH, { deletionRequestedAt: "2027-01-15T19:00:00.000Z" });
 
-    await expect(setDoc(getReference("owner", ADDRESS_PATH), address)).rejects.toMatchObject(
-      PERMISSION_DENIED,
-    );
+    await expectDenied(setDoc(getReference("owner", ADDRESS_PATH), address));
   });
 
   test("cannot save an address without a profile", async () => {
     await environment.clearFirestore();
 
-    await expect(setDoc(getReference("owner", ADDRESS_PATH), address)).rejects.toMatchObject(
-      PERMISSION_DENIED,
-    );
+    await expectDenied(setDoc(getReference("owner", ADDRESS_PATH), address));
   });
 
   test("reads their order", async () => {
@@ -152,23 +145,23 @@ describe("the owner", () => {
   });
 });
 
-describe.each(["stranger", "manager", "signed-out client"])("a %s", (clientName) => {
+test("a session that began with a password cannot read its own profile", async () => {
+  await expectDenied(getDoc(getReference("password session", PROFILE_PATH)));
+});
+
+describe.each(["second customer", "manager", "signed-out client"])("a %s", (clientName) => {
   test("cannot write another user's profile", async () => {
-    await expect(
-      updateDoc(getReference(clientName, PROFILE_PATH), { name: "Mallory" }),
-    ).rejects.toMatchObject(PERMISSION_DENIED);
+    await expectDenied(updateDoc(getReference(clientName, PROFILE_PATH), { name: "Mallory" }));
   });
 
   test("cannot write another user's address", async () => {
-    await expect(setDoc(getReference(clientName, ADDRESS_PATH), address)).rejects.toMatchObject(
-      PERMISSION_DENIED,
-    );
+    await expectDenied(setDoc(getReference(clientName, ADDRESS_PATH), address));
   });
 
   test.each([PROFILE_PATH, ADDRESS_PATH, ORDER_PATH])(
     "cannot read another user's document %#",
     async (path) => {
-      await expect(getDoc(getReference(clientName, path))).rejects.toMatchObject(PERMISSION_DENIED);
+      await expectDenied(getDoc(getReference(clientName, path)));
     },
   );
 });
@@ -184,17 +177,13 @@ describe.each(["owner", "manager"])("a client signed in as the %s", (clientName)
     ["deals/deal-1", { value: 100 }],
     ["dealRedemptions/redemption-1", { orderId: "order-1" }],
   ])("cannot write %s with %j", async (path, data) => {
-    await expect(
-      setDoc(getReference(clientName, path), data, { merge: true }),
-    ).rejects.toMatchObject(PERMISSION_DENIED);
+    await expectDenied(setDoc(getReference(clientName, path), data, { merge: true }));
   });
 
   test.each(["deals", "dealRedemptions", "signInCodes", "pushTokens", "photos"])(
     "cannot read %s",
     async (collectionName) => {
-      await expect(getDoc(getReference(clientName, `${collectionName}/any`))).rejects.toMatchObject(
-        PERMISSION_DENIED,
-      );
+      await expectDenied(getDoc(getReference(clientName, `${collectionName}/any`)));
     },
   );
 });

@@ -105,7 +105,6 @@ test("edits an address at the limit", async () => {
 });
 
 test("refuses an account that is being deleted", async () => {
-  await customer.api.call("getProfile", {});
   await getProfileReference(backend.firestore, customer.userId).update({
     deletionRequestedAt: TEST_NOW.toISOString(),
   });
