@@ -150,9 +150,9 @@ test("saves rearranged categories", async () => {
 });
 
 describe("import", () => {
-  async function pickFile(text) {
+  async function pickFile(text, handlers = {}) {
     const filePicker = createFakeFilePicker(text);
-    await renderStaffMenu({ services: { filePicker } }, "/staff/manage/menu-import");
+    await renderStaffMenu({ handlers, services: { filePicker } }, "/staff/manage/menu-import");
     await pressControl("Choose a CSV file");
     return filePicker;
   }
@@ -161,6 +161,17 @@ describe("import", () => {
     await pickFile("Category,Name,Price\nStarters,Ribs,9");
 
     expect(await screen.findByText("Starters · Price £9.00, was £8.50")).toBeOnTheScreen();
+  });
+
+  test("sends only the rows that the preview shows as new or changed", async () => {
+    const importMenu = jest.fn(() => ({}));
+    await pickFile("Category,Name,Price\nStarters,Spring Rolls,8.50\nStarters,Ribs,9", {
+      importMenu,
+    });
+
+    await pressControl("Import 1 dish");
+
+    expect(importMenu).toHaveBeenCalledWith({ rows: [expect.objectContaining({ name: "Ribs" })] });
   });
 
   test("reports a replacement file that cannot be opened", async () => {

@@ -1,6 +1,6 @@
 import type { Category } from "@/domain/menu";
 import { findMenuLimitRefusal } from "@/domain/menu-editing";
-import { countOutcomes, planMenuImport } from "@/domain/menu-import";
+import { planMenuImport } from "@/domain/menu-import";
 import { formatCount } from "@/domain/text";
 import { useApiMutation } from "@/providers";
 import {
@@ -44,8 +44,11 @@ export function ImportPreview({ menuFile, categories, onPickFile }: Props): Reac
     invalidates: MENU_CALL_NAMES,
   });
   const limitRefusal = findMenuLimitRefusal(plan.categories);
-  const { created, updated } = countOutcomes(plan.outcomes);
-  const changeCount = created + updated;
+  // Sending an unchanged row would undo an edit that another manager made during the preview.
+  const changedRows = plan.outcomes
+    .filter(({ status }) => status !== "unchanged")
+    .map(({ row }) => row);
+  const changeCount = changedRows.length;
   const changeCountText = formatCount(changeCount, "dish", "dishes");
 
   function finishImport(): void {
@@ -80,7 +83,7 @@ export function ImportPreview({ menuFile, categories, onPickFile }: Props): Reac
           label={changeCount > 0 ? `Import ${changeCountText}` : "Nothing to import"}
           disabled={changeCount === 0 || limitRefusal !== null}
           isLoading={isPending}
-          onPress={() => mutate({ rows }, { onSuccess: finishImport })}
+          onPress={() => mutate({ rows: changedRows }, { onSuccess: finishImport })}
         />
       </ListFooter>
     </>
