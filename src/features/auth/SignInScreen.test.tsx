@@ -106,6 +106,20 @@ describe("code step", () => {
     expect(handlers.verifyCode).toHaveBeenNthCalledWith(2, { email: EMAIL, code: CODE });
   });
 
+  test("retries a failed sign-in without sending the used code again", async () => {
+    const { authentication } = await renderApp("/sign-in", { handlers });
+    jest
+      .spyOn(authentication, "signInWithCustomToken")
+      .mockRejectedValueOnce(new ApiError("unreachable", "Check your connection."));
+    await submitEmail();
+    await fillField("Six-digit code", CODE);
+
+    await pressControl("Try again");
+
+    await waitForPathname("/");
+    expect(handlers.verifyCode).toHaveBeenCalledTimes(1);
+  });
+
   test("replaces the code boxes with the lockout message", async () => {
     handlers.verifyCode.mockRejectedValue(new ApiError("locked_out", "Try again in 15 minutes."));
 

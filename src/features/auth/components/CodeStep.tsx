@@ -22,11 +22,15 @@ function isCodeRefused(error: Error | null): boolean {
 export function CodeStep({ email, resendAfterSeconds, onChangeEmail }: Props): ReactNode {
   const { api, authentication } = useServices();
   const [code, setCode] = useState("");
+  const [verifiedToken, setVerifiedToken] = useState<string | null>(null);
   const countdown = useCountdown(resendAfterSeconds);
 
   const verification = useMutation({
     async mutationFn(completeCode: string) {
-      const { customToken } = await api.call("verifyCode", { email, code: completeCode });
+      // A code works once, so the retry of a failed sign-in reuses the token.
+      const customToken =
+        verifiedToken ?? (await api.call("verifyCode", { email, code: completeCode })).customToken;
+      setVerifiedToken(customToken);
       await authentication.signInWithCustomToken(customToken);
     },
     onError(error) {
@@ -37,6 +41,7 @@ export function CodeStep({ email, resendAfterSeconds, onChangeEmail }: Props): R
     onSuccess(output) {
       countdown.restart(output.resendAfterSeconds);
       verification.reset();
+      setVerifiedToken(null);
       setCode("");
     },
   });
