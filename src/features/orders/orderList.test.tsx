@@ -1,5 +1,5 @@
 import { ApiError } from "@/domain/api";
-import { useBasketStore } from "@/stores";
+import { setScheduledFor, useBasketStore, useCheckoutStore } from "@/stores";
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import {
@@ -133,6 +133,15 @@ describe("Reorder", () => {
     });
 
     expect(await screen.findByText("Contains peanuts")).toBeOnTheScreen();
+  });
+
+  test("drops the slot that was chosen for the previous basket", async () => {
+    await renderWithPastOrder("/orders");
+    setScheduledFor("2027-01-16T19:30:00.000Z");
+
+    await pressControl("Reorder order 142");
+
+    expect(useCheckoutStore.getState().scheduledFor).toBeNull();
   });
 
   test("declares the past order's allergies again", async () => {

@@ -1,7 +1,7 @@
 import type { Order } from "@/domain/orders";
 import { convertToBasketLine, planReorder, type ReorderPlan } from "@/domain/reorder";
 import { useMenuQuery } from "@/features/menu";
-import { addOrderAllergies, replaceBasketLines, setFulfilment } from "@/stores";
+import { addOrderAllergies, replaceBasketLines, setFulfilment, setScheduledFor } from "@/stores";
 import { playTapHaptic } from "@/ui";
 import { randomUUID } from "expo-crypto";
 import { router } from "expo-router";
@@ -23,6 +23,7 @@ export function useReorder(order: Order): (plan: ReorderPlan) => void {
     }));
     replaceBasketLines(basketLines);
     setFulfilment(order.fulfilment);
+    setScheduledFor(null);
     // Otherwise the kitchen would not hear of an allergy that was declared only on the past order.
     addOrderAllergies(order.allergies);
 
