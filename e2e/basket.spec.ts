@@ -78,6 +78,18 @@ test("acceptance 12: a cold start offline shows the cache, and recovers on recon
   await expect(page.getByText("Your basket is saved.")).toHaveCount(0);
 });
 
+test("Undo leaves the empty basket's button uncovered on a small screen", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await presetBasket(page, { lines: [buildDemoLine("Har Gau")] });
+  await page.goto("/basket");
+
+  await page.getByRole("button", { name: "Remove Har Gau" }).click();
+
+  const toastBox = await page.getByRole("status").filter({ hasText: "Undo" }).boundingBox();
+  const buttonBox = await page.getByRole("button", { name: "Browse the menu" }).boundingBox();
+  expect(toastBox.y + toastBox.height).toBeLessThan(buttonBox.y);
+});
+
 test("reviews an allergen change made while the app was closed", async ({ page, backend }) => {
   await addHarGauFromMenu(page);
   await updateDemoMenuItem(backend, "Har Gau", { allergens: ["peanuts"] });

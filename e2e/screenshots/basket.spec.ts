@@ -19,6 +19,9 @@ test("basket: deals, shortfall, offline and empty", async ({ page, backend, cont
   await seedDemoPhotos(backend);
   await presetBasket(page, { lines: LINES, fulfilment: "delivery" });
   await page.goto("/basket");
+  await page.getByText(/^You could save/).waitFor();
+  await captureScreen(page, "basket-deal-available");
+
   await page.getByRole("button", { name: "Add a deal code" }).click();
   await page.getByRole("textbox", { name: "Deal code" }).fill("NOODLES");
   await page.getByRole("button", { name: "Apply" }).click();

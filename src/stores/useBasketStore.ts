@@ -33,13 +33,16 @@ export function saveBasketLine(line: StoredBasketLine): boolean {
   return true;
 }
 
-/** A `quantity` of 0 removes the line. */
 export function setBasketLineQuantity(lineId: string, quantity: number): void {
   useBasketStore.setState(({ lines }) => ({
-    lines: lines
-      .map((line) => (line.id === lineId ? { ...line, quantity } : line))
-      .filter((line) => line.quantity > 0),
+    lines: lines.map((line) => (line.id === lineId ? { ...line, quantity } : line)),
   }));
+}
+
+/** Removing the last line restores the omitted allergies, so that the next order has them again. */
+export function removeBasketLine(lineId: string): void {
+  const lines = useBasketStore.getState().lines.filter(({ id }) => id !== lineId);
+  useBasketStore.setState(lines.length > 0 ? { lines } : { lines, omittedAllergies: [] });
 }
 
 export function replaceBasketLines(lines: StoredBasketLine[]): void {

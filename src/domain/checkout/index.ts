@@ -1,4 +1,5 @@
 export * from "./checkoutError";
+export * from "./dealSuggestions";
 export * from "./paymentReturnUrl";
 export * from "./priceOrder";
 export * from "./quoteBaseline";

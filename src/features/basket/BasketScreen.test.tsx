@@ -67,6 +67,15 @@ test("restores a removed line at its index on Undo", async () => {
   expect(useBasketStore.getState().lines).toEqual(lines);
 });
 
+test("restores the omitted allergies when the last line is removed", async () => {
+  const basket = { lines: [buildDemoLine("Har Gau")], omittedAllergies: ["peanuts"] };
+  await renderBasket({}, { basket });
+
+  fireEvent.press(screen.getByLabelText("Remove Har Gau"));
+
+  expect(useBasketStore.getState().omittedAllergies).toEqual([]);
+});
+
 test("opens a line for editing", async () => {
   await renderBasket({ lines: [{ ...buildDemoLine("Har Gau"), note: "No chilli" }] });
 
@@ -123,6 +132,12 @@ test("gives the reason for a stored code that has expired", async () => {
   await renderBasket({ dealCode: "SUMMER" });
 
   expect(await screen.findByText("SUMMER can't be used. This deal has ended.")).toBeOnTheScreen();
+});
+
+test("names the largest saving that a code offers", async () => {
+  await renderBasket({ lines: [buildDemoLine("Har Gau", 5)] });
+
+  expect(screen.getByText("You could save £5.00")).toBeOnTheScreen();
 });
 
 test("applies an automatic deal", async () => {

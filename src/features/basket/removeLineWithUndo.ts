@@ -1,6 +1,6 @@
 import { BASKET_FULL_MESSAGE, type StoredBasketLine } from "@/domain/basket";
 import { LIMITS } from "@/domain/limits";
-import { replaceBasketLines, setBasketLineQuantity, useBasketStore } from "@/stores";
+import { removeBasketLine, replaceBasketLines, useBasketStore } from "@/stores";
 import { showToast } from "@/ui";
 
 function restoreLine(line: StoredBasketLine, index: number): void {
@@ -11,6 +11,6 @@ function restoreLine(line: StoredBasketLine, index: number): void {
 
 export function removeLineWithUndo(line: StoredBasketLine): void {
   const index = useBasketStore.getState().lines.findIndex(({ id }) => id === line.id);
-  setBasketLineQuantity(line.id, 0);
+  removeBasketLine(line.id);
   showToast(`${line.name} removed`, { label: "Undo", onPress: () => restoreLine(line, index) });
 }

@@ -1,3 +1,5 @@
+import { listDealSuggestions } from "@/domain/checkout";
+import { formatPence } from "@/domain/money";
 import { ListCard, ListRow } from "@/ui";
 import TicketPercent from "lucide-react-native/icons/ticket-percent";
 import { useState, type ReactNode } from "react";
@@ -5,20 +7,34 @@ import type { PricedBasket } from "../hooks/usePricedBasket";
 import { AppliedDealNotice, DealErrorNotice } from "./DealNotices";
 import { DealSheet } from "./DealSheet";
 
-export function DealSection({ pricedBasket }: { pricedBasket: PricedBasket }): ReactNode {
+type Props = { pricedBasket: PricedBasket };
+
+function AddDealRow({
+  pricedBasket: { basket, quote, context },
+  onPress,
+}: Props & { onPress(): void }): ReactNode {
+  const [bestSuggestion] = listDealSuggestions(basket, quote, context);
+  return (
+    <ListCard>
+      <ListRow
+        icon={TicketPercent}
+        title="Add a deal code"
+        subtitle={bestSuggestion && `You could save ${formatPence(bestSuggestion.savingPence)}`}
+        subtitleColor="success"
+        onPress={onPress}
+      />
+    </ListCard>
+  );
+}
+
+export function DealSection({ pricedBasket }: Props): ReactNode {
   const { basket, quote } = pricedBasket;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <AppliedDealNotice quote={quote} />
       {basket.dealCode === null ? (
-        <ListCard>
-          <ListRow
-            icon={TicketPercent}
-            title="Add a deal code"
-            onPress={() => setIsSheetOpen(true)}
-          />
-        </ListCard>
+        <AddDealRow pricedBasket={pricedBasket} onPress={() => setIsSheetOpen(true)} />
       ) : (
         <DealErrorNotice dealCode={basket.dealCode} dealError={quote.dealError} />
       )}

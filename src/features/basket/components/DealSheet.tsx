@@ -1,4 +1,4 @@
-import { priceBasket } from "@/domain/pricing";
+import { listDealSuggestions } from "@/domain/checkout";
 import { formatPence } from "@/domain/money";
 import { setDealCode } from "@/stores";
 import { ListCard, ListRow, playTapHaptic, Sheet } from "@/ui";
@@ -9,25 +9,11 @@ import { DealCodeForm } from "./DealCodeForm";
 
 const MAX_SUGGESTION_COUNT = 3;
 
-type DealSuggestion = { code: string; title: string; savingPence: number };
-
-/** Returns the codes that would lower the current total, largest saving first. */
-function listSuggestions({ basket, quote, context }: PricedBasket): DealSuggestion[] {
-  return context.deals
-    .flatMap(({ code, title }) => {
-      const { totalPence } = priceBasket({ ...basket, dealCode: code }, context);
-      return code !== null && totalPence < quote.totalPence
-        ? { code, title, savingPence: quote.totalPence - totalPence }
-        : [];
-    })
-    .sort((first, second) => second.savingPence - first.savingPence)
-    .slice(0, MAX_SUGGESTION_COUNT);
-}
-
 type Props = { pricedBasket: PricedBasket; onClose(): void };
 
 export function DealSheet({ pricedBasket, onClose }: Props): ReactNode {
-  const suggestions = listSuggestions(pricedBasket);
+  const { basket, quote, context } = pricedBasket;
+  const suggestions = listDealSuggestions(basket, quote, context).slice(0, MAX_SUGGESTION_COUNT);
 
   function applyCode(dealCode: string): void {
     playTapHaptic();
