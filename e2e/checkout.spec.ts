@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { buildDemoLine } from "../dev/testing/demoOrders";
-import { expect, presetBasket, test } from "./support";
+import { expect, presetBasket, presetSession, test } from "./support";
+import { fillFields, pressButtons } from "./support/actions";
 import {
   getCheckoutButton,
   getPlaceOrderButton,
@@ -81,6 +82,27 @@ test("acceptance 10: ASAP is allowed at 00:30, and only slots at 01:10", async (
   await expectTrackingScreen(secondPage);
 });
 
+test("the main button leads a new customer through their first delivery", async ({
+  page,
+  backend,
+}) => {
+  const customer = await backend.createUser("customer");
+  await presetSession(page, customer);
+  await openCheckout(page, { fulfilment: "delivery" });
+
+  await pressButtons(page, "Add your address");
+  await fillFields(page, { Postcode: "LW1 2AB", "House number and street": "14 Mill Lane" });
+  await pressButtons(page, "Save address", "Add your details");
+  await fillFields(page, { Name: "Sam", "Phone number": "07700 900123" });
+  await pressButtons(page, "Save");
+  await payOnTestPage(await openPaymentPage(page), "success");
+
+  await expectTrackingScreen(page);
+  expect(await customer.api.call("listActiveOrders", {})).toMatchObject([
+    { contactName: "Sam", addressSnapshot: { line1: "14 Mill Lane" } },
+  ]);
+});
+
 test("a changed price is charged only after a review", async ({ page, backend }) => {
   const customer = await presetReturningCustomer(page, backend, "cash");
   await openCheckout(page);
@@ -138,6 +160,20 @@ test("an app closed after paying opens tracking and clears the basket at its nex
   ]);
   await page.goto("/basket");
   await expect(page.getByText("Your basket is empty")).toBeVisible();
+});
+
+test("a payment authorised after its page closed opens tracking", async ({ page, backend }) => {
+  await presetReturningCustomer(page, backend, "card");
+  await openCheckout(page);
+  const placement = page.waitForResponse("**/api/placeOrder");
+  await payOnTestPage(await openPaymentPage(page), "cancel");
+  await page.getByText(/^The payment wasn't finished/).waitFor();
+  const { result } = await (await placement).json();
+
+  await backend.paymentGateway.submitPayment(result.order.paymentRef, "authorise");
+  await backend.reconcileOrders();
+
+  await expectTrackingScreen(page);
 });
 
 test("Back from a new order's tracking leads to the tabs", async ({ page, backend }) => {

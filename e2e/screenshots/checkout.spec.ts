@@ -1,5 +1,5 @@
-import { randomUUID } from "node:crypto";
 import { buildSettings } from "../../dev/testing/builders";
+import { buildDemoAddress } from "../../dev/testing/demoAddresses";
 import { buildDemoLine } from "../../dev/testing/demoOrders";
 import { placeTestOrder } from "../../dev/testing/orderSetup";
 import { captureScreen, presetBasket, presetSession, test } from "../support";
@@ -17,13 +17,6 @@ const LINES = [
   buildDemoLine("Har Gau"),
   buildDemoLine("Chicken Satay"),
 ];
-const ADDRESS = {
-  id: randomUUID(),
-  label: "Home",
-  line1: "14 Mill Lane",
-  postcode: "LW1 2AB",
-  notes: "",
-};
 
 test("checkout: slots and a declined card", async ({ page, backend, context }) => {
   await backend.seed({ settings: buildSettings({ maxOrdersPerSlot: 1 }) });
@@ -31,7 +24,7 @@ test("checkout: slots and a declined card", async ({ page, backend, context }) =
     scheduledFor: "2027-01-15T20:15:00.000Z",
   });
   const customer = await presetReturningCustomer(page, backend, "card");
-  await customer.api.call("saveAddress", ADDRESS);
+  await customer.api.call("saveAddress", buildDemoAddress());
   await openCheckout(page, { lines: LINES, fulfilment: "delivery", dealCode: "LANTERN10" });
   await page.getByText(/14 Mill Lane/).waitFor();
   await captureScreen(page, "checkout-content");
@@ -55,7 +48,7 @@ test("checkout: first order from a closed, cash-only shop", async ({ page, backe
   backend.clock.setNow("2027-01-15T12:00:00Z");
   backend.overrideDependencies({ paymentGateway: null });
   const customer = await backend.createUser("customer");
-  await customer.api.call("saveAddress", { ...ADDRESS, postcode: "LW4 2ZZ" });
+  await customer.api.call("saveAddress", buildDemoAddress({ postcode: "LW4 2ZZ" }));
   await presetSession(page, customer);
   await openCheckout(page);
   await captureScreen(page, "checkout-closed");
@@ -63,6 +56,7 @@ test("checkout: first order from a closed, cash-only shop", async ({ page, backe
   await page.getByRole("button", { name: /^Choose a time/ }).click();
   await captureScreen(page, "checkout-slots-closed");
   await page.getByRole("radio", { name: "18:30" }).click();
+  await captureScreen(page, "checkout-next-step");
 
   await page.getByRole("radio", { name: "Delivery" }).click();
   await captureScreen(page, "checkout-out-of-zone");

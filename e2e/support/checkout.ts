@@ -37,7 +37,7 @@ export function getPlaceOrderButton(page: Page): Locator {
 export async function openCheckout(page: Page, basket: Partial<Basket> = {}): Promise<void> {
   await presetBasket(page, { lines: [buildDemoLine("Har Gau", 3)], ...basket });
   await page.goto("/checkout");
-  await getPlaceOrderButton(page).waitFor();
+  await page.getByRole("heading", { name: "Summary" }).waitFor();
 }
 
 /** Places a card or wallet order, and returns the popup with its payment page. */

@@ -1,5 +1,5 @@
 export { AddressEditorScreen } from "./AddressEditorScreen";
 export { DeliveryAddressRow } from "./components/DeliveryAddressRow";
 export { ZoneMap } from "./components/ZoneMap";
-export { useSelectedAddress } from "./hooks/useAddresses";
+export { useAddressesQuery, useSelectedAddress } from "./hooks/useAddresses";
 export { SavedAddressesScreen } from "./SavedAddressesScreen";

@@ -1,3 +1,4 @@
+import { useAddressesQuery } from "@/features/addresses";
 import { RoleGuard, useProfileQuery } from "@/features/auth";
 import { EmptyBasket, usePricedBasket } from "@/features/basket";
 import { useBasketStore, useOrderAttemptStore } from "@/stores";
@@ -27,6 +28,8 @@ function CheckoutContent(): ReactNode {
   const { attempt } = useOrderAttemptStore();
   const basketQuery = usePricedBasket();
   const profileQuery = useProfileQuery();
+  // Requested here, so that the addresses load in parallel with the profile.
+  const hasNoSavedAddress = useAddressesQuery().data?.length === 0;
   useEffect(() => clearAttemptFailure, []);
 
   if (isBasketEmpty) return <EmptyBasket />;
@@ -36,7 +39,13 @@ function CheckoutContent(): ReactNode {
     <QueryContent query={basketQuery} errorTitle={ERROR_TITLE} skeleton={<CheckoutSkeleton />}>
       {(pricedBasket) => (
         <QueryContent query={profileQuery} errorTitle={ERROR_TITLE} skeleton={<CheckoutSkeleton />}>
-          {(profile) => <CheckoutForm pricedBasket={pricedBasket} profile={profile} />}
+          {(profile) => (
+            <CheckoutForm
+              pricedBasket={pricedBasket}
+              profile={profile}
+              hasNoSavedAddress={hasNoSavedAddress}
+            />
+          )}
         </QueryContent>
       )}
     </QueryContent>

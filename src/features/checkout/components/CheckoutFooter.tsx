@@ -8,12 +8,16 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useEffect, type ReactNode } from "react";
 import { clearAttemptFailure, useAttemptTaskStore } from "../attempt/attemptTask";
 
+type ActionsByField = Partial<Record<CheckoutError["field"], Action>>;
+
 type Props = {
   totalPence: number;
   paymentMethod: PaymentMethod;
   checkoutError: CheckoutError | null;
-  /** Shortcuts to the control that fixes each kind of error. */
-  errorActions: Partial<Record<CheckoutError["field"], Action>>;
+  /** Replace Place order while a detail of a first order is still to be entered. */
+  nextSteps: ActionsByField;
+  /** Shortcuts to the control that fixes each other kind of error. */
+  errorActions: ActionsByField;
   onPlaceOrder(): void;
 };
 
@@ -21,6 +25,7 @@ export function CheckoutFooter({
   totalPence,
   paymentMethod,
   checkoutError,
+  nextSteps,
   errorActions,
   onPlaceOrder,
 }: Props): ReactNode {
@@ -33,6 +38,9 @@ export function CheckoutFooter({
   useEffect(() => {
     if (isFailureSuperseded) clearAttemptFailure();
   }, [isFailureSuperseded]);
+
+  const nextStep = checkoutError && nextSteps[checkoutError.field];
+  if (nextStep && !isOffline) return <Button {...nextStep} />;
 
   const errorHint = checkoutError && {
     message: checkoutError.message,

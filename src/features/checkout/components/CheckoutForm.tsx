@@ -28,12 +28,17 @@ import { AllergiesRow, AllergyConflictsCard } from "./OrderAllergies";
 import { OrderTimeRow, OrderTimeSheet } from "./OrderTime";
 import { PaymentMethodPicker } from "./PaymentMethodPicker";
 
-type Props = { pricedBasket: PricedBasket; profile: Profile };
+type Props = {
+  pricedBasket: PricedBasket;
+  profile: Profile;
+  /** False until the saved addresses have loaded. */
+  hasNoSavedAddress: boolean;
+};
 
-export function CheckoutForm({ pricedBasket, profile }: Props): ReactNode {
+export function CheckoutForm({ pricedBasket, profile, hasNoSavedAddress }: Props): ReactNode {
   const { state, review, allergyConfirmation, paymentMethods, paymentMethod, placeOrder } =
     useCheckout(pricedBasket, profile);
-  const { quote, fulfilment, settings, address } = state;
+  const { quote, fulfilment, settings } = state;
   const { lines, dealCode } = pricedBasket.basket;
   const { now } = pricedBasket.context;
   const isSubmitting = useAttemptTaskStore(({ runningTask }) => runningTask === "submit");
@@ -45,13 +50,16 @@ export function CheckoutForm({ pricedBasket, profile }: Props): ReactNode {
         totalPence={quote.totalPence}
         paymentMethod={paymentMethod}
         checkoutError={findCheckoutError(state, now)}
+        nextSteps={{
+          address: hasNoSavedAddress
+            ? { label: "Add your address", onPress: () => router.navigate("/address/new") }
+            : undefined,
+          contact: { label: "Add your details", onPress: () => setOpenSheet("contact") },
+        }}
         errorActions={{
           basket: { label: "Edit basket", onPress: () => router.dismissTo("/basket") },
-          address: address
-            ? { label: "Collect instead", onPress: () => setFulfilment("collection") }
-            : { label: "Add", onPress: () => router.navigate("/address/new") },
+          address: { label: "Collect instead", onPress: () => setFulfilment("collection") },
           time: { label: "Choose", onPress: () => setOpenSheet("time") },
-          contact: { label: "Add", onPress: () => setOpenSheet("contact") },
         }}
         onPlaceOrder={placeOrder}
       />

@@ -17,11 +17,15 @@ import { router } from "expo-router";
 import { clearAttemptFailure } from "../attempt/attemptTask";
 import type { AttemptContext } from "../attempt/orderAttemptFlow";
 
-/** Keeps any line that was added after the order was sent, and with it the declared allergies. */
-function clearOrderedLines(orderedLineIds: string[]): void {
-  const laterLines = useBasketStore
-    .getState()
-    .lines.filter(({ id }) => !orderedLineIds.includes(id));
+/** Keeps whatever was added after the order was sent, and with it the declared allergies. */
+function clearOrderedLines({ lineIds, request }: OrderAttempt): void {
+  const { lines } = useBasketStore.getState();
+  const laterLines = lines
+    .map((line) => {
+      const orderedQuantity = request.basket.lines[lineIds.indexOf(line.id)]?.quantity ?? 0;
+      return { ...line, quantity: line.quantity - orderedQuantity };
+    })
+    .filter(({ quantity }) => quantity > 0);
   if (laterLines.length === 0) {
     clearBasket();
   } else {
@@ -38,13 +42,13 @@ export function useAttemptContext(): AttemptContext | null {
   const queryClient = useQueryClient();
   const promptForNotifications = useNotificationPrompt();
 
-  function onPlaced(order: Order, { lineIds }: OrderAttempt): void {
+  function onPlaced(order: Order, attempt: OrderAttempt): void {
     queryClient.setQueryData(["getOrder", { orderId: order.id }], order);
     void invalidateCalls(queryClient, ["listActiveOrders", "getDeals"]);
     // Back from tracking then leads to the tabs, not to the finished checkout.
     router.dismissTo("/");
     router.push(`/order/${order.id}`);
-    clearOrderedLines(lineIds);
+    clearOrderedLines(attempt);
     setScheduledFor(null);
     clearAttemptFailure();
     playSuccessHaptic();

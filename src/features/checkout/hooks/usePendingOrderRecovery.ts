@@ -1,5 +1,7 @@
-import { useConnectivity } from "@/providers";
-import { loadOrderAttempt } from "@/stores";
+import { hasErrorCode } from "@/domain/api";
+import { isAwaitingPayment } from "@/domain/orders";
+import { useApiQuery, useConnectivity } from "@/providers";
+import { loadOrderAttempt, useOrderAttemptStore } from "@/stores";
 import { showToast } from "@/ui";
 import { focusManager } from "@tanstack/react-query";
 import { usePathname } from "expo-router";
@@ -11,6 +13,8 @@ import {
   type AttemptOutcome,
 } from "../attempt/orderAttemptFlow";
 import { useAttemptContext } from "./useAttemptContext";
+
+const UNPAID_ORDER_POLL_INTERVAL_MS = 5000;
 
 /** Returns null when there is nothing new to report. */
 async function resolveStoredAttempt(
@@ -27,11 +31,28 @@ async function resolveStoredAttempt(
   return null;
 }
 
-/** Finishes an interrupted order at start, on reconnection and on return to the app. Mount it once. */
+/** Polls the order of an `unpaid` attempt. Returns true once it is authorised, cancelled or deleted. */
+function useIsUnpaidOrderSettled(): boolean {
+  const orderId = useOrderAttemptStore(({ attempt }) =>
+    attempt?.phase === "unpaid" ? attempt.request.orderId : null,
+  );
+  const { data: order, error } = useApiQuery(
+    "getOrder",
+    { orderId: orderId ?? "" },
+    { enabled: orderId !== null, refetchInterval: UNPAID_ORDER_POLL_INTERVAL_MS },
+  );
+  return hasErrorCode(error, "not_found") || (order !== undefined && !isAwaitingPayment(order));
+}
+
+/**
+ * Finishes an interrupted order at start, on reconnection, on return to the app and after a late
+ * authorisation. Mount it once.
+ */
 export function usePendingOrderRecovery(): void {
   const context = useAttemptContext();
   const isCheckoutOpen = usePathname() === "/checkout";
   const isOnline = useConnectivity() === "online";
+  const isUnpaidOrderSettled = useIsUnpaidOrderSettled();
   const userId = context?.userId;
 
   const recoverAttempt = useEffectEvent(async () => {
@@ -46,7 +67,7 @@ export function usePendingOrderRecovery(): void {
   useEffect(() => {
     void recoverAttempt();
     return focusManager.subscribe(() => void recoverAttempt());
-  }, [userId, isOnline]);
+  }, [userId, isOnline, isUnpaidOrderSettled]);
 
   // The next account must not see this account's failure message.
   useEffect(() => clearAttemptFailure, [userId]);
