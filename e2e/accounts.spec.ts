@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { buildDemoAddress } from "../dev/testing/demoAddresses";
 import { buildDemoLine } from "../dev/testing/demoOrders";
 import { generateEmailAddress } from "../dev/testing/testBackend";
 import { expect, presetBasket, presetSession, test } from "./support";
@@ -66,13 +66,7 @@ test("a role granted while signed in opens staff mode", async ({ page, backend }
 
 test("signing out clears the account's data from the device", async ({ page, backend }) => {
   const customer = await backend.createUser("customer");
-  const address = {
-    id: randomUUID(),
-    label: "Home",
-    line1: "14 Quince Walk",
-    postcode: "LW1 2AB",
-    notes: "",
-  };
+  const address = buildDemoAddress({ line1: "14 Quince Walk" });
   await customer.api.call("updateProfile", { name: "Zofia Quill", phone: "+447700900777" });
   await customer.api.call("saveAddress", address);
   await presetSession(page, customer);

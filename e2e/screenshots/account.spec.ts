@@ -1,6 +1,7 @@
 import { buildProfile, buildSettings, TEST_NOW } from "../../dev/testing/builders";
 import { placeTestOrder } from "../../dev/testing/orderSetup";
 import { captureScreen, expect, presetSession, test } from "../support";
+import { pressButtons } from "../support/actions";
 
 const DETAILS = { name: "Sam Lee", phone: "07700 900123", allergies: ["peanuts", "sesame"] };
 
@@ -9,10 +10,6 @@ async function presetAccount(page, backend, role = "customer", details = DETAILS
   await user.api.call("updateProfile", details);
   await presetSession(page, user);
   return user;
-}
-
-function pressButton(page, name) {
-  return page.getByRole("button", { name, exact: true }).click();
 }
 
 async function captureWithText(page, text, screenshotName) {
@@ -34,10 +31,10 @@ test("signed out, shop information and data", async ({ page, backend }) => {
   });
   await page.goto("/account");
   await captureWithText(page, "Sign in to order", "account-signed-out");
-  await pressButton(page, /^Shop information/);
+  await pressButtons(page, /^Shop information/);
   await captureWithText(page, "Opening hours", "account-shop-information");
-  await pressButton(page, "Back");
-  await pressButton(page, /^Your data/);
+  await pressButtons(page, "Back");
+  await pressButtons(page, /^Your data/);
   await captureWithText(page, "What we don't keep", "account-privacy");
 });
 
@@ -45,15 +42,15 @@ test("signed in", async ({ page, backend, context }) => {
   await presetAccount(page, backend);
   await page.goto("/account");
   await captureWithText(page, "Sam Lee", "account-content");
-  await pressButton(page, /^Sam Lee/);
+  await pressButtons(page, /^Sam Lee/);
   await captureWithText(page, "You sign in with", "account-profile");
-  await pressButton(page, "Back");
-  await pressButton(page, /^Allergies/);
+  await pressButtons(page, "Back");
+  await pressButtons(page, /^Allergies/);
   await captureWithText(page, "Save allergies", "account-allergies");
-  await pressButton(page, "Back");
-  await pressButton(page, "Sign out");
+  await pressButtons(page, "Back");
+  await pressButtons(page, "Sign out");
   await captureWithText(page, "Stay signed in", "account-sign-out");
-  await pressButton(page, "Stay signed in");
+  await pressButtons(page, "Stay signed in");
   await context.setOffline(true);
   await captureWithText(page, "Changes need a connection.", "account-offline");
 });
@@ -71,8 +68,8 @@ test("deletion", async ({ page, backend }) => {
   await placeTestOrder(backend, await presetAccount(page, backend));
   await page.goto("/delete-account");
   await captureWithText(page, "What we delete", "account-delete");
-  await pressButton(page, "Delete my account");
-  await pressButton(page, "Delete for good");
+  await pressButtons(page, "Delete my account");
+  await pressButtons(page, "Delete for good");
   await captureWithText(page, "You have an order in progress.", "account-delete-refused");
 });
 
@@ -88,7 +85,7 @@ test("loading, error and unfinished deletion", async ({ page, backend }) => {
   await backend.firestore
     .doc(`profiles/${userId}`)
     .update({ deletionRequestedAt: TEST_NOW.toISOString() });
-  await pressButton(page, "Try again");
+  await pressButtons(page, "Try again");
   await captureWithText(page, "We didn't finish", "account-deletion-unfinished");
 });
 
@@ -105,7 +102,7 @@ test("error boundary", async ({ page, backend, consoleProblems }) => {
   await page.goto("/account");
   await page.addStyleTag({ content: "#error-overlay, #error-toast { display: none }" });
   await captureWithText(page, "Something went wrong", "errors-boundary");
-  await pressButton(page, "Back to Home");
+  await pressButtons(page, "Back to Home");
   await expect(page).toHaveURL("/");
   // React logs the error that this test causes.
   consoleProblems.length = 0;

@@ -1,20 +1,12 @@
-import { DEMO_SHOP_LOCATION } from "../../../dev/demo-town/shopLocation";
 import { buildProfile, buildSettings, TEST_NOW } from "../../../dev/testing/builders";
+import { buildDemoAddress } from "../../../dev/testing/demoAddresses";
 import { buildBasket, buildPricingContext } from "../../../dev/testing/pricingBuilders";
 import { priceBasket } from "../pricing";
 import { findCheckoutError, type CheckoutState } from "./checkoutError";
 
 const SLOT = "2027-01-15T20:00:00.000Z";
-const address = {
-  id: "address-1",
-  userId: "user-1",
-  label: "Home",
-  line1: "14 Mill Lane",
-  postcode: "LW1 2AB",
-  notes: "",
-  ...DEMO_SHOP_LOCATION.coordinates,
-};
-const distantAddress = { ...address, lat: address.lat + 0.1 };
+const address = buildDemoAddress();
+const distantAddress = buildDemoAddress({ postcode: "LW4 2ZZ" });
 const quote = priceBasket(buildBasket({ fulfilment: "delivery" }), buildPricingContext());
 const validState: CheckoutState = {
   settings: buildSettings(),

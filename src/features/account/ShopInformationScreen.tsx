@@ -1,5 +1,5 @@
 import { formatPhoneNumber } from "@/domain/accounts";
-import { formatDistance } from "@/domain/delivery";
+import { formatDistance, getShopCoordinates } from "@/domain/delivery";
 import { formatShopAddress } from "@/domain/receipts";
 import type { ShopSettings } from "@/domain/settings";
 import { ZoneMap } from "@/features/addresses";
@@ -37,9 +37,10 @@ function ContactCard({ settings }: { settings: ShopSettings }): ReactNode {
 }
 
 function DeliveryArea({ settings }: { settings: ShopSettings }): ReactNode {
-  const { shopLat: lat, shopLng: lng, deliveryRadiusM } = settings;
+  const { deliveryRadiusM } = settings;
+  const shop = getShopCoordinates(settings);
   const isDeliveryOffered = useIsDeliveryOffered();
-  if (!isDeliveryOffered || lat === null || lng === null) return null;
+  if (!isDeliveryOffered || !shop) return null;
   return (
     <Section
       title="Delivery area"
@@ -49,7 +50,7 @@ function DeliveryArea({ settings }: { settings: ShopSettings }): ReactNode {
         </Text>
       }
     >
-      <ZoneMap shop={{ lat, lng }} radiusM={deliveryRadiusM} />
+      <ZoneMap shop={shop} radiusM={deliveryRadiusM} />
     </Section>
   );
 }
