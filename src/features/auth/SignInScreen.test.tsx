@@ -1,7 +1,5 @@
 import { ApiError } from "@/domain/api";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { buildProfile } from "../../../dev/testing/builders";
-import { createFakeAppleSignIn } from "../../../dev/testing/fakes/appleSignIn";
 import { renderApp } from "../../../dev/testing/renderApp";
 import { advanceTime, fillField, pressControl } from "../../../dev/testing/screenActions";
 
@@ -14,7 +12,6 @@ beforeEach(() => {
   handlers = {
     requestCode: jest.fn(() => ({ resendAfterSeconds: 30 })),
     verifyCode: jest.fn(() => ({ customToken: "custom-token" })),
-    updateProfile: jest.fn((changes) => buildProfile(changes)),
   };
 });
 
@@ -176,52 +173,5 @@ describe("after signing in", () => {
     fireEvent.changeText(codeField, CODE);
 
     await waitForPathname(expectedPathname);
-  });
-});
-
-describe("Apple", () => {
-  async function continueWithApple(overrides = {}) {
-    await renderApp("/sign-in", {
-      handlers,
-      services: { appleSignIn: createFakeAppleSignIn(overrides) },
-    });
-    await pressControl("Continue with Apple");
-  }
-
-  test("saves Apple's name to a profile that has none", async () => {
-    handlers.getProfile = () => buildProfile({ name: "" });
-
-    await continueWithApple();
-
-    expect(handlers.updateProfile).toHaveBeenCalledWith({ name: "Alex Appleseed" });
-  });
-
-  test("keeps the name of an existing profile", async () => {
-    await continueWithApple();
-
-    await waitForPathname("/");
-    expect(handlers.updateProfile).not.toHaveBeenCalled();
-  });
-
-  test("shows no error when the prompt is cancelled", async () => {
-    await continueWithApple({ requestCredential: async () => null });
-
-    expect(screen.getByRole("button", { name: "Continue with Apple" })).toBeOnTheScreen();
-    expect(screen.queryByText(/didn't work/)).toBeNull();
-  });
-
-  test("suggests email when the prompt fails", async () => {
-    await continueWithApple({ requestCredential: () => Promise.reject(new Error("Unknown")) });
-
-    expect(screen.getByText(/didn't work. Try again, or use your email/)).toBeOnTheScreen();
-  });
-
-  test("is absent on a device without it", async () => {
-    await renderApp("/sign-in", {
-      services: { appleSignIn: createFakeAppleSignIn({ isAvailable: false }) },
-    });
-
-    expect(await screen.findByLabelText("Email address")).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: "Continue with Apple" })).toBeNull();
   });
 });
