@@ -13,7 +13,7 @@ function createNodeProject(displayName, testMatch) {
     transform: { "\\.[jt]s$": "@swc/jest" },
     // These packages are published only as ES modules.
     transformIgnorePatterns: [
-      "/node_modules/(?!(p-limit|p-retry|p-timeout|is-network-error|yocto-queue)/)",
+      createIgnorePattern(["p-limit", "p-retry", "p-timeout", "is-network-error", "yocto-queue"]),
     ],
   };
 }
@@ -59,6 +59,9 @@ function createScreenProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Each screen test file leaves about 250 MB of garbage. An unbounded worker grows past 1.5 GB,
+  // and freeing that takes longer than the 500 ms that Jest allows it to exit.
+  workerIdleMemoryLimit: "512MB",
   projects: [
     createNodeProject("unit", ["<rootDir>/{src,scripts}/**/*.test.ts"]),
     createNodeProject("functions", ["<rootDir>/{functions/src,dev}/**/*.test.ts"]),
