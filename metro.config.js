@@ -1,7 +1,7 @@
-const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
+const { createMetroConfig } = require("./metro.base");
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
+module.exports = withNativeWind(createMetroConfig(__dirname), {
   input: "./global.css",
   inlineRem: 16,
 });

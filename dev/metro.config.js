@@ -1,8 +1,8 @@
-const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 const path = require("node:path");
+const { createMetroConfig } = require("../metro.base");
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 
 module.exports = withNativeWind(config, {
