@@ -1,7 +1,7 @@
 import "@expo/metro-runtime";
 import "../global.css";
 
-import { ServicesProvider } from "@/providers";
+import { startApp } from "@/features/shell";
 import type { Services } from "@/services/services";
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
@@ -11,14 +11,16 @@ import type { ReactNode } from "react";
 const routeContext = require.context("../app");
 
 export function registerApp(services: Services): void {
+  void preventAutoHideAsync();
+  const AppProviders = startApp(services);
+
   function App(): ReactNode {
     return (
-      <ServicesProvider services={services}>
+      <AppProviders>
         <ExpoRoot context={routeContext} />
-      </ServicesProvider>
+      </AppProviders>
     );
   }
 
-  void preventAutoHideAsync();
   registerRootComponent(App);
 }

@@ -1,7 +1,7 @@
 import type { Role } from "@/domain/accounts";
 import type { Category } from "@/domain/menu";
 import type { ShopSettings } from "@/domain/settings";
-import { ServicesProvider } from "@/providers";
+import { startApp } from "@/features/shell";
 import type { Services } from "@/services/services";
 import { useBasketStore, useSessionStore } from "@/stores";
 import { act } from "@testing-library/react-native";
@@ -68,7 +68,7 @@ export async function renderApp(url: string, options: RenderOptions = {}): Promi
   jest.useFakeTimers({ now: TEST_NOW });
   renderRouter("app", {
     initialUrl: url,
-    wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
+    wrapper: startApp(services),
   });
   await act(() => jest.advanceTimersByTimeAsync(STARTUP_DURATION_MS));
   return services;

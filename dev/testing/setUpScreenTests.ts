@@ -1,3 +1,6 @@
+// Installs the mocks of gesture-handler and expo-linking, before any test imports a screen.
+import "expo-router/testing-library";
+
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
 

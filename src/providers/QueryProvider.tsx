@@ -1,24 +1,17 @@
-import { focusManager, onlineManager, QueryClientProvider } from "@tanstack/react-query";
-import { useEffect, useState, type ReactNode } from "react";
+import {
+  focusManager,
+  onlineManager,
+  QueryClientProvider,
+  type QueryClient,
+} from "@tanstack/react-query";
+import { useEffect, type ReactNode } from "react";
 import { AppState } from "react-native";
-import { createQueryClient } from "./queryClient";
-import { persistQueries, restoreQueries } from "./queryPersistence";
 import { useServices } from "./ServicesProvider";
 
-/** Renders `children` once the stored query results are restored, which takes no network call. */
-export function QueryProvider({ children }: { children: ReactNode }): ReactNode {
+type Props = { queryClient: QueryClient; children: ReactNode };
+
+export function QueryProvider({ queryClient, children }: Props): ReactNode {
   const { networkMonitor } = useServices();
-  const [queryClient] = useState(createQueryClient);
-  const [isRestored, setIsRestored] = useState(false);
-
-  useEffect(() => {
-    void restoreQueries(queryClient).then(() => setIsRestored(true));
-  }, [queryClient]);
-
-  useEffect(
-    () => (isRestored ? persistQueries(queryClient) : undefined),
-    [isRestored, queryClient],
-  );
 
   useEffect(
     () =>
@@ -34,5 +27,5 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactNode 
     return () => subscription.remove();
   }, []);
 
-  return <QueryClientProvider client={queryClient}>{isRestored && children}</QueryClientProvider>;
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

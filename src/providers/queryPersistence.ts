@@ -22,7 +22,7 @@ const storedQueriesSchema = z.array(
 );
 
 /** Skips a result that does not match its call's output schema. */
-export async function restoreQueries(queryClient: QueryClient): Promise<void> {
+async function restoreQueries(queryClient: QueryClient): Promise<void> {
   const storedQueries = await readStoredValue(STORAGE_KEY, storedQueriesSchema);
   for (const { queryKey, data, updatedAt } of storedQueries ?? []) {
     const [callName] = queryKey;
@@ -42,10 +42,9 @@ function isDataChange(event: QueryCacheNotifyEvent): boolean {
   return event.type === "removed";
 }
 
-/** Stores the persisted calls' results on each change. Returns the unsubscribe function. */
-export function persistQueries(queryClient: QueryClient): () => void {
+function persistQueries(queryClient: QueryClient): void {
   const queryCache = queryClient.getQueryCache();
-  return queryCache.subscribe((event) => {
+  queryCache.subscribe((event) => {
     if (!isDataChange(event) || !isPersistedQuery(event.query)) return;
     const storedQueries = queryCache
       .findAll({ predicate: isPersistedQuery })
@@ -57,4 +56,10 @@ export function persistQueries(queryClient: QueryClient): () => void {
       }));
     void writeStoredValue(STORAGE_KEY, storedQueries);
   });
+}
+
+/** Restores the persisted calls' results, and from then on stores each change. */
+export async function startQueryPersistence(queryClient: QueryClient): Promise<void> {
+  await restoreQueries(queryClient);
+  persistQueries(queryClient);
 }

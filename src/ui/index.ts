@@ -34,7 +34,7 @@ export { Text } from "./Text";
 export { TextButton, type Action } from "./TextButton";
 export { FieldError, TextField } from "./TextField";
 export * from "./theme";
-export { useAppFonts } from "./theme/useAppFonts";
+export { loadFonts } from "./theme/loadFonts";
 export { showToast, ToastHost } from "./Toast";
 export { Toggle } from "./Toggle";
 export { UnsavedChangesGuard } from "./UnsavedChangesGuard";

@@ -1,6 +1,6 @@
 export { MenuItemPhoto } from "./components/MenuItemPhoto";
 export { fetchCategories } from "./fetchCategories";
-export { useMenuQuery, useMenuRestoration, type Menu } from "./hooks/useMenu";
+export { restoreMenu, useMenuQuery, type Menu } from "./hooks/useMenu";
 export { BasketBar, BasketBarSpacer } from "./components/BasketBar";
 export { CategoryChips } from "./components/CategoryChips";
 export { MenuContent } from "./components/MenuContent";

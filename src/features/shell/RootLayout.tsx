@@ -1,4 +1,3 @@
-import { QueryProvider } from "@/providers";
 import { SheetHost, ToastHost } from "@/ui";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
@@ -12,14 +11,12 @@ export function RootLayout(): ReactNode {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <StatusBar style="auto" />
-        <QueryProvider>
-          <StartupGate>
-            <SheetHost>
-              <RootNavigator />
-            </SheetHost>
-            <ToastHost />
-          </StartupGate>
-        </QueryProvider>
+        <StartupGate>
+          <SheetHost>
+            <RootNavigator />
+          </SheetHost>
+          <ToastHost />
+        </StartupGate>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

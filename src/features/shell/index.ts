@@ -2,3 +2,4 @@ export { CustomerTabs } from "./CustomerTabs";
 export { RootLayout } from "./RootLayout";
 export { ManagerLayout, StaffLayout } from "./StaffLayout";
 export { StaffTabs } from "./StaffTabs";
+export { startApp } from "./startApp";

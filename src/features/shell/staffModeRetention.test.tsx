@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 import { renderApp } from "../../../dev/testing/renderApp";
 import { pressControl } from "../../../dev/testing/screenActions";
 
@@ -23,3 +24,16 @@ test("a restart after leaving staff mode stays on Home", async () => {
 
   expect(screen).toHavePathname("/");
 });
+
+if (Platform.OS === "android") {
+  test("Back on the board says how to leave staff mode", async () => {
+    await renderApp("/account", { role: "staff" });
+    await pressControl(/Staff mode/);
+    await screen.findByText("No new orders");
+
+    act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+
+    expect(screen).toHavePathname("/staff");
+    expect(screen.getByText("To leave staff mode, open Settings.")).toBeOnTheScreen();
+  });
+}

@@ -3,11 +3,10 @@ import { useServices } from "@/providers";
 import type { ApiClient } from "@/services/apiClient";
 import {
   useQuery,
-  useQueryClient,
   type FetchQueryOptions,
+  type QueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
 import { fetchCategories } from "../fetchCategories";
 import { readCachedCategories, updateCachedCategories } from "../menuCache";
 
@@ -43,21 +42,11 @@ function createMenuQueryOptions(api: ApiClient): FetchQueryOptions<Category[]> {
   };
 }
 
-/** Loads the cached menu and starts its refresh. Returns true once the cache is read. Mount it once. */
-export function useMenuRestoration(): boolean {
-  const { api } = useServices();
-  const queryClient = useQueryClient();
-  const [isRestored, setIsRestored] = useState(false);
-  useEffect(() => {
-    void readCachedCategories().then((categories) => {
-      if (categories.length > 0) {
-        queryClient.setQueryData(MENU_QUERY_KEY, categories, { updatedAt: 0 });
-      }
-      void queryClient.prefetchQuery(createMenuQueryOptions(api));
-      setIsRestored(true);
-    });
-  }, [api, queryClient]);
-  return isRestored;
+/** Loads the cached menu, and starts its refresh without awaiting it. */
+export async function restoreMenu(queryClient: QueryClient, api: ApiClient): Promise<void> {
+  const categories = await readCachedCategories();
+  if (categories.length > 0) queryClient.setQueryData(MENU_QUERY_KEY, categories, { updatedAt: 0 });
+  void queryClient.prefetchQuery(createMenuQueryOptions(api));
 }
 
 export function useMenuQuery(): UseQueryResult<Menu> {

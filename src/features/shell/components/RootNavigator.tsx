@@ -1,12 +1,16 @@
+import { useSessionSync } from "@/features/auth";
 import { useQuoteBaselineRecording } from "@/features/basket";
 import { usePendingOrderRecovery } from "@/features/checkout";
 import { useNotificationHandling } from "@/features/notifications";
+import { useShopPolling } from "@/features/shop";
 import { useColors } from "@/ui";
 import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import type { ReactNode } from "react";
 import { useStaffModeRetention } from "../hooks/useStaffModeRetention";
 
 export function RootNavigator(): ReactNode {
+  useSessionSync();
+  useShopPolling();
   useNotificationHandling();
   usePendingOrderRecovery();
   useQuoteBaselineRecording();

@@ -1,23 +1,29 @@
-import { useSessionSync } from "@/features/auth";
-import { useMenuRestoration } from "@/features/menu";
-import { useShopPolling } from "@/features/shop";
-import { useAppFonts } from "@/ui";
+import { QueryProvider } from "@/providers";
+import type { QueryClient } from "@tanstack/react-query";
 import { hide as hideSplashScreen } from "expo-splash-screen";
-import { useEffect, type ReactNode } from "react";
-import { useStoreHydration } from "../hooks/useStoreHydration";
+import { createContext, useContext, useEffect, useState, type ReactNode } from "react";
 
-/** Keeps the splash screen up until the fonts and stored data are read. It awaits no network call. */
+type Startup = {
+  queryClient: QueryClient;
+  /** Resolves when the fonts and stored data are read. It awaits no network call. */
+  restoration: Promise<unknown>;
+};
+
+export const StartupContext = createContext<Startup | null>(null);
+
+/** Keeps the splash screen up until the fonts and stored data are read. */
 export function StartupGate({ children }: { children: ReactNode }): ReactNode {
-  useSessionSync();
-  useShopPolling();
-  const areFontsReady = useAppFonts();
-  const isMenuRestored = useMenuRestoration();
-  const areStoresHydrated = useStoreHydration();
-  const isReady = areFontsReady && isMenuRestored && areStoresHydrated;
+  const startup = useContext(StartupContext);
+  if (!startup) throw new Error("StartupGate requires the providers that startApp returns");
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    void startup.restoration.then(() => setIsReady(true));
+  }, [startup]);
 
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);
 
-  return isReady ? children : null;
+  return <QueryProvider queryClient={startup.queryClient}>{isReady && children}</QueryProvider>;
 }
