@@ -3,13 +3,12 @@ import { createTextSchema, fulfilmentSchema, idSchema } from "../fields";
 import { LIMITS } from "../limits";
 
 export const BASKET_FULL_MESSAGE = `A basket holds at most ${LIMITS.basketLineCount} lines.`;
+export const OPTION_LIMIT_MESSAGE = `A dish can have at most ${LIMITS.lineOptionCount} choices.`;
 
 const basketLineSchema = z.object({
   itemId: idSchema,
   /** A platter repeats an option id once for each slot that its dish fills. */
-  optionIds: z
-    .array(idSchema)
-    .max(LIMITS.lineOptionCount, `A dish can have at most ${LIMITS.lineOptionCount} choices.`),
+  optionIds: z.array(idSchema).max(LIMITS.lineOptionCount, OPTION_LIMIT_MESSAGE),
   quantity: z
     .int()
     .min(1, "Order at least one.")

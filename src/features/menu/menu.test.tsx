@@ -3,6 +3,12 @@ import { useBasketStore } from "@/stores";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { DEMO_CATEGORIES } from "../../../dev/seed/demoShop";
+import {
+  buildCategory,
+  buildMenuItem,
+  buildOption,
+  buildOptionGroup,
+} from "../../../dev/testing/builders";
 import { buildDemoLine, findDemoMenuItem } from "../../../dev/testing/demoOrders";
 import { renderApp } from "../../../dev/testing/renderApp";
 import { pressControl } from "../../../dev/testing/screenActions";
@@ -120,6 +126,27 @@ describe("Item Detail", () => {
     await pressControl("Curry sauce", "checkbox");
 
     expect(screen.getByRole("checkbox", { name: "Sweet chilli sauce" })).toBeDisabled();
+  });
+
+  test("a 101st choice names the limit", async () => {
+    const buildGroup = (optionCount, name) =>
+      buildOptionGroup({
+        minSelect: 0,
+        maxSelect: 50,
+        options: Array.from({ length: optionCount }, () => buildOption({ name })),
+      });
+    const fullGroups = [buildGroup(50, "Topping"), buildGroup(50, "Side")];
+    const menuItem = buildMenuItem({ optionGroups: [...fullGroups, buildGroup(1, "Chilli oil")] });
+    const optionIds = fullGroups.flatMap(({ options }) => options.map(({ id }) => id));
+    const line = { ...buildDemoLine("Spring Rolls"), itemId: menuItem.id, optionIds };
+    await renderApp(`/item/${menuItem.id}?lineId=${line.id}`, {
+      categories: [buildCategory({ items: [menuItem] })],
+      basket: { lines: [line] },
+    });
+
+    fireEvent.press(await screen.findByText("Chilli oil"));
+
+    expect(screen.getByText("A dish can have at most 100 choices.")).toBeOnTheScreen();
   });
 
   test("a peanut allergy is caught in an added sauce", async () => {

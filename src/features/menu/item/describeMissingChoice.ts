@@ -1,3 +1,5 @@
+import { OPTION_LIMIT_MESSAGE } from "@/domain/basket";
+import { LIMITS } from "@/domain/limits";
 import {
   countGroupSelections,
   isGroupSatisfied,
@@ -14,6 +16,7 @@ export function describeMissingChoice(
   menuIndex: MenuIndex,
 ): string | null {
   if (!isItemOrderable(menuItem, menuIndex)) return "Sorry, this dish is unavailable right now.";
+  if (optionIds.length > LIMITS.lineOptionCount) return OPTION_LIMIT_MESSAGE;
 
   const group = menuItem.optionGroups.find((candidate) => !isGroupSatisfied(candidate, optionIds));
   if (!group) return null;
