@@ -1,5 +1,5 @@
 import { formatPence } from "@/domain/money";
-import type { Order } from "@/domain/orders";
+import { getConfirmedRefundPence, type Order } from "@/domain/orders";
 import { calculateLineTotalPence } from "@/domain/pricing";
 import { describePayment, formatLineTitle, listLineDetails } from "@/domain/receipts";
 import { PriceAdjustmentRows } from "@/features/shop";
@@ -9,7 +9,8 @@ import { OrderLineRow } from "./OrderLineRow";
 
 /** An order's lines, adjustments and payment. */
 export function OrderSummaryCard({ order }: { order: Order }): ReactNode {
-  const isPartlyRefunded = order.refundedPence > 0 && order.paymentStatus !== "refunded";
+  const refundedPence = getConfirmedRefundPence(order);
+  const isPartlyRefunded = refundedPence > 0 && order.paymentStatus !== "refunded";
   return (
     <Card className="gap-2">
       {order.lines.map((line, index) => (
@@ -28,11 +29,7 @@ export function OrderSummaryCard({ order }: { order: Order }): ReactNode {
         amount={formatPence(order.totalPence)}
       />
       {isPartlyRefunded && (
-        <AmountRow
-          label="Refunded"
-          amount={`−${formatPence(order.refundedPence)}`}
-          color="success"
-        />
+        <AmountRow label="Refunded" amount={`−${formatPence(refundedPence)}`} color="success" />
       )}
     </Card>
   );
