@@ -9,7 +9,16 @@ const backend = setUpTestBackend();
 
 const MUTATIONS_PER_CALL = 40;
 /** After a success, these calls would refuse every later mutation of the same sample unread. */
-const SINGLE_USE_CALLS = ["deleteAccount", "placeOrder", "saveMenuItem"];
+const SINGLE_USE_CALLS = [
+  "deleteAccount",
+  "placeOrder",
+  "saveMenuItem",
+  "saveDeal",
+  "updateShopDetails",
+  "updateOpeningHours",
+  "updateDeliverySettings",
+  "updateKitchenSettings",
+];
 const MALFORMED_VALUES = [
   undefined,
   null,

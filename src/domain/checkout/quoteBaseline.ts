@@ -17,7 +17,7 @@ export const quoteBaselineSchema = z.object({
   /** Holds at most one entry: the totals are comparable only until the customer edits the basket. */
   totalsByKey: z.record(z.string(), orderTotalsSchema),
 });
-export type QuoteBaseline = z.infer<typeof quoteBaselineSchema>;
+type QuoteBaseline = z.infer<typeof quoteBaselineSchema>;
 
 export const EMPTY_QUOTE_BASELINE: QuoteBaseline = { linesByKey: {}, totalsByKey: {} };
 
