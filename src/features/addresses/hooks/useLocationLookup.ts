@@ -10,7 +10,8 @@ type LookupResult =
 const MESSAGES: Record<LookupResult["status"], string> = {
   found: "We've filled in the nearest postcode. Check it's yours.",
   permission_denied: "No problem. Type your postcode instead.",
-  no_position: "We couldn't find your location. Check that it's turned on, or type your postcode.",
+  no_position:
+    "We couldn't find your location. Check that precise location is on, or type your postcode.",
   outside_area: "You don't seem to be near us right now. Type the postcode instead.",
 };
 
