@@ -23,11 +23,11 @@ export function MenuItemRow({ menuItem, menuIndex, allergies }: Props): ReactNod
   const allergyWarning = describeAllergyRisk(allergens, allergies);
   const color = isOrderable ? "foreground" : "muted";
   return (
-    <View className="mx-4 border-b border-border">
+    <>
       <Pressable
         role="button"
         onPress={() => router.navigate(`/item/${menuItem.id}`)}
-        className="flex-row gap-4 py-3.5 active:opacity-70"
+        className="mx-4 flex-row gap-4 border-b border-border py-3.5 active:opacity-70"
       >
         <View className="flex-1 gap-1">
           <Text variant="bodyStrong" color={color}>
@@ -58,10 +58,12 @@ export function MenuItemRow({ menuItem, menuIndex, allergies }: Props): ReactNod
         />
       </Pressable>
       {isOrderable && (
-        <View className="absolute right-0 top-[74px]">
-          <QuickAddButton menuItem={menuItem} allergyWarning={allergyWarning} />
-        </View>
+        <QuickAddButton
+          menuItem={menuItem}
+          allergyWarning={allergyWarning}
+          className="absolute right-4 top-[74px]"
+        />
       )}
-    </View>
+    </>
   );
 }

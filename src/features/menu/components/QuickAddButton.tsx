@@ -9,10 +9,10 @@ import { useState, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { addToBasket } from "../addToBasket";
 
-type Props = { menuItem: MenuItem; allergyWarning: string | null };
+type Props = { menuItem: MenuItem; allergyWarning: string | null; className: string };
 
 /** Shows the item's quantity in the basket. It subscribes to that alone, so an add re-renders one row. */
-export function QuickAddButton({ menuItem, allergyWarning }: Props): ReactNode {
+export function QuickAddButton({ menuItem, allergyWarning, className }: Props): ReactNode {
   const quantity = useBasketStore(({ lines }) =>
     sumQuantities(lines.filter(({ itemId }) => itemId === menuItem.id)),
   );
@@ -38,7 +38,10 @@ export function QuickAddButton({ menuItem, allergyWarning }: Props): ReactNode {
         role="button"
         aria-label={quantity > 0 ? `${action}, ${quantity} in basket` : action}
         onPress={handlePress}
-        className="min-h-11 min-w-11 items-center justify-center active:opacity-70"
+        className={clsx(
+          "min-h-11 min-w-11 items-center justify-center active:opacity-70",
+          className,
+        )}
       >
         <View
           style={RAISED_SHADOW}
