@@ -34,14 +34,19 @@ function listRefunds({ id, refundedPence }: Order): LedgerEntry["refunds"] {
  * Stores `orders` as the server would, and moves the order counter past their numbers. An order
  * with a `paymentRef` gets a matching payment in the fake gateway.
  */
-export async function writeOrders(firestore: Firestore, orders: Order[]): Promise<void> {
+export async function writeOrders(
+  firestore: Firestore,
+  orders: Order[],
+  { needsSalesSync = true } = {},
+): Promise<void> {
   for (let startIndex = 0; startIndex < orders.length; startIndex += BATCH_SIZE) {
     const batch = firestore.batch();
     for (const order of orders.slice(startIndex, startIndex + BATCH_SIZE)) {
-      batch.set(
-        getOrderCollection(firestore).doc(order.id),
-        createOrderDocument({ ...addServerFields(order), refunds: listRefunds(order) }),
-      );
+      const document = createOrderDocument({
+        ...addServerFields(order),
+        refunds: listRefunds(order),
+      });
+      batch.set(getOrderCollection(firestore).doc(order.id), { ...document, needsSalesSync });
       if (order.paymentRef !== null) {
         batch.set(
           getLedgerCollection(firestore).doc(order.paymentRef),
