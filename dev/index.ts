@@ -1,3 +1,5 @@
+// In a browser this defines `globalThis.expo`, which expo-audio reads as soon as it is evaluated.
+import "expo-modules-core";
 import "./preview.css";
 
 import { registerApp } from "@/registerApp";
